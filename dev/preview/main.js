@@ -1,0 +1,7 @@
+import {createRoot} from 'react-dom/client';
+import {App} from '../../src/App';
+import {browserServices} from './browserServices';
+
+createRoot(document.getElementById('root')).render(
+  <App services={browserServices} />,
+);
