@@ -1,4 +1,4 @@
-const CURRENCY_PREFIX = /^(?:gh[sc₵¢]|[₵¢])\.?(?=\s*\d)/i;
+const CURRENCY_PREFIX = /^(?:gh[sc₵¢]|[₵¢])(?:\. | ?(?=\d))/i;
 const GROUPED_DECIMAL = /^([1-9]\d{0,2}(?:[, ]\d{3})+)(?:\.(\d{0,2}))?$/;
 const PLAIN_DECIMAL = /^(\d*)(?:[.,](\d{0,2}))?$/;
 const ABBREVIATIONS = [
