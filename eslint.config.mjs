@@ -118,6 +118,11 @@ export default defineConfig([
   {
     ignores: ['src/**', 'index.js'],
     languageOptions: {globals: globals.node},
+    rules: {
+      // These rules guard the variables that Babel inlines into the app.
+      'expo/no-dynamic-env-var': 'off',
+      'expo/no-env-var-destructuring': 'off',
+    },
   },
   {
     files: [...TEST_FILES, 'dev/**'],

@@ -1,11 +1,14 @@
 const NOTICE_DURATION_MS = 4000;
 
 /**
- * Shows what a phone would hand to another app, and dispatches it as a
- * `deviceoutput` event for the end-to-end tests.
+ * Shows what a phone would hand to another app, unless a listener of the
+ * `deviceoutput` event, such as an end-to-end test, cancels it.
  */
 function reportOutput(detail, description) {
-  window.dispatchEvent(new CustomEvent('deviceoutput', {detail}));
+  const event = new CustomEvent('deviceoutput', {detail, cancelable: true});
+  if (!window.dispatchEvent(event)) {
+    return;
+  }
   const notice = document.createElement('div');
   notice.className = 'output-notice';
   notice.dataset.description = description;
