@@ -1,0 +1,46 @@
+import {AccessibilityInfo} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import {shadows, tw} from '../../constants/theme';
+import {Icon} from '../Icon';
+import {icons} from '../icons';
+import {Row} from '../layout/Row';
+import {Text} from '../Text';
+
+const toneIcons = {
+  success: icons.success,
+  danger: icons.warning,
+  info: icons.info,
+};
+
+const toastConfig = {
+  message: ({text1, props: {tone}}) => (
+    <Row
+      gap={2.5}
+      style={[
+        tw`max-w-5/6 px-4 py-3 rounded-button bg-heading`,
+        shadows.floating,
+      ]}>
+      <Icon icon={toneIcons[tone] ?? icons.info} color="white" variant="Bold" />
+      <Text variant="label" color="white" style={tw`shrink`}>
+        {text1}
+      </Text>
+    </Row>
+  ),
+};
+
+export function showToast(message, tone = 'success') {
+  AccessibilityInfo.announceForAccessibility(message);
+  Toast.show({
+    type: 'message',
+    text1: message,
+    props: {tone},
+    visibilityTime: tone === 'danger' ? 6000 : 2500,
+    onPress: Toast.hide,
+  });
+}
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return <Toast config={toastConfig} topOffset={insets.top + 8} />;
+}
