@@ -10,3 +10,4 @@ export const MAX_REFERENCE_LENGTH = 60;
 export const MAX_SERIAL_NUMBER_LENGTH = 60;
 export const MAX_NOTE_LENGTH = 1000;
 export const MAX_REASON_LENGTH = 500;
+export const MAX_COURT_ORDER_LENGTH = 100;

@@ -1,0 +1,90 @@
+export const customerStrings = {
+  listTitle: 'Customers',
+  newCustomer: 'New customer',
+  searchLabel: 'Search customers',
+  searchPlaceholder: 'Name, phone or ID number',
+  filters: {all: 'All', mine: 'Mine', delinquent: 'Delinquent'},
+  balanceHeading: 'Balance, GHS',
+  noAgreements: 'No sales yet',
+  empty: {
+    all: {
+      title: 'No customers yet.',
+      message: 'Add a customer, then record their first sale.',
+    },
+    mine: {
+      title: 'None of these customers is yours yet.',
+      message: 'Customers you add or collect from appear here.',
+    },
+    delinquent: {
+      title: 'No one is delinquent.',
+      message: 'Customers who fall behind past the grace days appear here.',
+    },
+  },
+
+  title: 'Customer',
+  edit: 'Edit customer',
+  call: name => `Call ${name}`,
+  photoOf: name => `Photo of ${name}`,
+  tabs: {payments: 'Payments', notes: 'Notes', details: 'Details'},
+  newSale: 'New sale',
+  addNote: 'Add note',
+  noSalesMessage: 'Nothing has been sold to this customer yet.',
+  showClosed: count =>
+    count === 1 ? 'Show 1 closed agreement' : `Show ${count} closed agreements`,
+  noNotesTitle: 'No notes yet.',
+  noNotesMessage: 'Visits, calls and promises to pay appear here.',
+  details: {
+    phone: 'Phone',
+    nationalId: 'ID number',
+    address: 'Address',
+    location: 'GPS location',
+    addedBy: 'Added by',
+    addedOn: 'Added on',
+    missing: 'Not recorded',
+  },
+  statement: {
+    title: 'Statement',
+    message: 'Give the customer their balances and latest payments.',
+    share: 'Share as text',
+    sms: 'Send by SMS',
+    pdf: 'Share as PDF',
+    open: 'Send statement',
+  },
+};
+
+export const customerFormStrings = {
+  createTitle: 'New customer',
+  editTitle: 'Edit customer',
+  fullName: 'Full name',
+  fullNameRequired: 'Enter the customer’s name.',
+  phone: 'Phone',
+  phonePlaceholder: '024 123 4567',
+  nationalId: 'National ID number (optional)',
+  nationalIdPlaceholder: 'GHA-123456789-0',
+  address: 'Address (optional)',
+  addressPlaceholder: 'Area and a landmark',
+  save: 'Save customer',
+  saved: 'Customer saved',
+  samePhone: name => `${name} already has this phone number.`,
+  sameNationalId: name => `${name} already has this ID number.`,
+  openExisting: 'Open',
+  useExisting: 'Use',
+  photo: {
+    take: 'Add photo',
+    retake: 'Change photo',
+    preview: 'Customer’s photo',
+    denied:
+      'Kakra is not allowed to use the camera, so the photo is skipped. You can allow it in the phone’s settings.',
+    unavailable: 'The camera is not available, so the photo is skipped.',
+    notSaved: 'The customer is saved, but the photo could not be kept.',
+  },
+  location: {
+    label: 'GPS location (optional)',
+    capture: 'Use my current location',
+    searching: 'Finding your location…',
+    denied:
+      'Kakra is not allowed to use your location. You can save without it.',
+    unavailable:
+      'Your location could not be found. Try again outdoors, or save without it.',
+  },
+};

@@ -1,0 +1,21 @@
+export const interactionStrings = {
+  title: 'Add note',
+  kind: 'Type',
+  kinds: {visit: 'Visit', call: 'Call', note: 'Note', promise: 'Promise'},
+  outcomes: {not_at_home: 'Not at home', refused: 'Refused to pay'},
+  text: 'What happened',
+  optionalText: 'Note (optional)',
+  textRequired: 'Write a few words.',
+  promiseDate: 'Will pay on',
+  promiseDatePast: 'Choose today or a later date.',
+  promiseAmount: 'Amount (optional)',
+  promiseHint: 'The customer returns to the Collect list on that day.',
+  agreement: 'For',
+  promiseTitle: (amount, date) =>
+    amount ? `Promised ${amount} on ${date}` : `Promised to pay on ${date}`,
+  promiseStatuses: {kept: 'Kept', broken: 'Broken', open: 'Waiting'},
+  save: 'Save note',
+  savePromise: 'Save promise',
+  saved: 'Note saved',
+  promiseSaved: 'Promise saved',
+};

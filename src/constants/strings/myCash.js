@@ -1,0 +1,28 @@
+export const myCashStrings = {
+  title: 'My cash',
+  cashInHand: 'Cash in hand',
+  awaiting: amount => `${amount} waiting to be counted`,
+  today: 'Today',
+  cashPayments: 'Cash payments',
+  cashDeposits: 'Cash deposits',
+  momo: 'Mobile money',
+  momoHint: 'Mobile money is not part of your cash in hand.',
+  handovers: 'Handovers',
+  noHandoversTitle: 'No handovers yet.',
+  noHandoversMessage:
+    'When you give cash to the office, declare it here. The office counts it and confirms.',
+  waiting: 'Waiting',
+  confirmed: 'Confirmed',
+  short: amount => `${amount} short`,
+  over: amount => `${amount} over`,
+  notCounted: 'Not counted yet',
+  counted: amount => `Counted ${amount}`,
+  handOver: 'Hand over cash',
+  handOverMessage:
+    'Your cash in hand goes down by what the office counts. Any difference carries forward.',
+  amount: 'Amount handed over',
+  aboveCashInHand: amount => `This is more than the ${amount} you have left to hand over.`,
+  note: 'Note (optional)',
+  declare: 'Declare handover',
+  declared: 'Handover declared',
+};

@@ -1,0 +1,17 @@
+import {formatCount} from './counts';
+
+export const workerHomeStrings = {
+  greeting: name => `Hello, ${name}`,
+  profile: 'Your settings',
+  collectedToday: 'Collected today',
+  paymentCount: count => formatCount(count, 'payment'),
+  cashInHand: amount => `Cash in hand ${amount}`,
+  tasks: 'Today’s tasks',
+  seeAll: 'See all',
+  noTasks: 'No tasks for today',
+  noTasksDetail: 'Tasks from the office appear here.',
+  toVisit: count => `${formatCount(count, 'customer')} to visit`,
+  noVisits: 'No one left to visit today',
+  due: amount => `${amount} due`,
+  lookAhead: 'See who is due this week',
+};
