@@ -11,3 +11,5 @@ export const MAX_SERIAL_NUMBER_LENGTH = 60;
 export const MAX_NOTE_LENGTH = 1000;
 export const MAX_REASON_LENGTH = 500;
 export const MAX_COURT_ORDER_LENGTH = 100;
+export const MAX_NOTICE_LENGTH = 4000;
+export const MAX_IMPORT_BYTES = 10 * 1024 * 1024;
