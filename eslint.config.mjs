@@ -2,7 +2,7 @@ import expoConfig from 'eslint-config-expo/flat.js';
 import {defineConfig, globalIgnores} from 'eslint/config';
 import globals from 'globals';
 
-const TEST_FILES = ['**/*.test.js', 'jest.setup.js'];
+const TEST_FILES = ['**/*.test{,.android,.ios}.js', 'jest.setup.js'];
 
 // Each layer of src/ may import only the layers after it.
 const LAYERS = [
@@ -129,8 +129,9 @@ export default defineConfig([
     languageOptions: {globals: {...globals.node, ...globals.jest}},
   },
   {
-    // Playwright's fixtures call a parameter named `use`, which is not a hook.
+    // A Playwright fixture must destructure its first parameter, and calls its
+    // second, `use`, which is not a hook.
     files: ['e2e/**'],
-    rules: {'react-hooks/rules-of-hooks': 'off'},
+    rules: {'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off'},
   },
 ]);
