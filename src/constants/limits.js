@@ -4,6 +4,11 @@ export const MAX_MARKUP_BASIS_POINTS = 20_000;
 export const MAX_GRACE_DAYS = 90;
 
 export const MAX_NAME_LENGTH = 100;
+export const MAX_CODE_LENGTH = 30;
+export const INVITE_CODE_LENGTH = 8;
+export const MAX_PASSWORD_BYTES = 72;
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_EMAIL_LENGTH = 254;
 export const MAX_ADDRESS_LENGTH = 300;
 export const MAX_NATIONAL_ID_LENGTH = 40;
 export const MAX_REFERENCE_LENGTH = 60;

@@ -1,18 +1,9 @@
 import {View} from 'react-native';
 import {tw} from '../../constants/theme';
+import {getInitials} from '../../domain/names';
 import {Text} from '../Text';
 
 const NAME_TONES = ['info', 'success', 'indigo', 'warning'];
-
-function getInitials(name) {
-  const letters = name
-    .split(/\s+/)
-    .filter(Boolean)
-    .map(word => [...word][0]);
-  return [letters[0], letters.length > 1 ? letters.at(-1) : '']
-    .join('')
-    .toUpperCase();
-}
 
 function getNameTone(name) {
   const checksum = [...name].reduce(

@@ -1,0 +1,20 @@
+import {observer} from 'mobx-react-lite';
+import {Avatar, Card, ListRow} from '../../components';
+import {menuStrings} from '../../constants/strings/menu';
+import {useStores} from '../../hooks/useStores';
+
+export const ProfileCard = observer(function ProfileCard({onPress}) {
+  const {user, firm} = useStores().session;
+
+  return (
+    <Card isList>
+      <ListRow
+        leading={<Avatar name={user.name} size={48} tone="info" />}
+        title={user.name}
+        subtitle={`${menuStrings.roles[user.role]} · ${firm.name}`}
+        hasChevron
+        onPress={onPress}
+      />
+    </Card>
+  );
+});
