@@ -1,0 +1,1 @@
+export const datePickerStrings = {cancel: 'Cancel', done: 'Done'};
