@@ -5,7 +5,7 @@ import path from 'node:path';
 const {
   PORT = '8090',
   PREVIEW_PORT = '5190',
-  DATABASE_URL = 'postgres://localhost:5432/kakra?sslmode=disable',
+  DATABASE_URL = 'postgres://127.0.0.1:5432/kakra_dev?sslmode=disable',
 } = process.env;
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
