@@ -58,6 +58,18 @@ type FiguresKey struct {
 	Date   Date
 }
 
+// FiguresFilter selects daily figures. A nil field does not filter, and both dates are included.
+type FiguresFilter struct {
+	UserID *uuid.UUID
+	From   *Date
+	To     *Date
+}
+
+// NewFiguresFilter selects the figures of a period, for one user or, with a nil userID, for all.
+func NewFiguresFilter(period DateRange, userID *uuid.UUID) FiguresFilter {
+	return FiguresFilter{UserID: userID, From: &period.From, To: &period.To}
+}
+
 // DailyFigures holds figures, or a change to them, by user and date. A write subtracts an
 // agreement as it was and adds it as it is now; what remains is the change to store.
 type DailyFigures map[FiguresKey]*Figures
