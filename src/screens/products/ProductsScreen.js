@@ -1,0 +1,94 @@
+import {observer} from 'mobx-react-lite';
+import {useState} from 'react';
+import {
+  Button,
+  CardList,
+  ChipGroup,
+  EmptyState,
+  icons,
+  ListSkeleton,
+  NoResults,
+  Row,
+  Screen,
+  SearchField,
+  Text,
+} from '../../components';
+import {routes} from '../../constants/routes';
+import {productStrings as strings} from '../../constants/strings/products';
+import {tw} from '../../constants/theme';
+import {searchRecords} from '../../domain/search';
+import {useStores} from '../../hooks/useStores';
+import {SyncBanner} from '../shared';
+import {ProductRow} from './ProductRow';
+
+const filterOptions = Object.entries(strings.filters).map(([value, label]) => ({
+  value,
+  label,
+}));
+const getProductName = product => product.name;
+
+export const ProductsScreen = observer(function ProductsScreen({navigation}) {
+  const {products, sync} = useStores();
+  const [filter, setFilter] = useState('active');
+  const [query, setQuery] = useState('');
+
+  function renderEmptyState() {
+    if (!sync.hasRecords) {
+      return <ListSkeleton />;
+    }
+    if (query) {
+      return <NoResults query={query} onClear={() => setQuery('')} />;
+    }
+    return (
+      <EmptyState
+        icon={icons.product}
+        tone="indigo"
+        {...strings.empty[filter]}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={strings.title}
+      onBack={navigation.goBack}
+      isScrollable={false}
+      banner={
+        <>
+          <SyncBanner />
+          {products.all.length > 0 && (
+            <>
+              <SearchField
+                value={query}
+                onChangeText={setQuery}
+                placeholder={strings.searchPlaceholder}
+              />
+              <Row>
+                <ChipGroup
+                  options={filterOptions}
+                  value={filter}
+                  onChange={setFilter}
+                  style={tw`flex-1`}
+                />
+                <Text variant="secondary">{strings.priceColumn}</Text>
+              </Row>
+            </>
+          )}
+        </>
+      }
+      footer={
+        <Button
+          icon={icons.add}
+          label={strings.add}
+          onPress={() => navigation.navigate(routes.ProductForm)}
+        />
+      }>
+      <CardList
+        items={searchRecords(products[filter], query, getProductName)}
+        renderItem={product => <ProductRow product={product} />}
+        emptyState={renderEmptyState()}
+        onRefresh={() => sync.syncNow()}
+      />
+    </Screen>
+  );
+});

@@ -1,0 +1,52 @@
+import {observer} from 'mobx-react-lite';
+import {icons, MenuGroup, Screen, SectionHeader} from '../../components';
+import {routes} from '../../constants/routes';
+import {settingsStrings as strings} from '../../constants/strings/settings';
+import {useDisclosure} from '../../hooks/useDisclosure';
+import {useOnlineAction} from '../../hooks/useOnlineAction';
+import {useStores} from '../../hooks/useStores';
+import {SyncBanner} from '../shared';
+import {FailedItemCard} from './FailedItemCard';
+import {ProfileCard} from './ProfileCard';
+import {SignOutSheet} from './SignOutSheet';
+import {SyncCard} from './SyncCard';
+
+export const SettingsScreen = observer(function SettingsScreen({navigation}) {
+  const {outbox, sync} = useStores();
+  const {requireOnline} = useOnlineAction();
+  const signOutSheet = useDisclosure();
+
+  const accountItems = [
+    requireOnline({
+      label: strings.changePassword,
+      icon: icons.lock,
+      onPress: () => navigation.navigate(routes.ChangePassword),
+    }),
+    {
+      label: strings.signOut,
+      icon: icons.signOut,
+      isDanger: true,
+      onPress: signOutSheet.open,
+    },
+  ];
+
+  return (
+    <Screen
+      title={strings.title}
+      onBack={navigation.goBack}
+      onRefresh={() => sync.syncNow()}>
+      <ProfileCard onPress={() => navigation.navigate(routes.Profile)} />
+      <SectionHeader title={strings.sync} />
+      <SyncCard />
+      <SyncBanner showsFailedItems={false} />
+      {outbox.failedItems.length > 0 && (
+        <SectionHeader title={strings.failedTitle} />
+      )}
+      {outbox.failedItems.map(item => (
+        <FailedItemCard key={item.id} item={item} />
+      ))}
+      <MenuGroup items={accountItems} />
+      <SignOutSheet isOpen={signOutSheet.isOpen} onClose={signOutSheet.close} />
+    </Screen>
+  );
+});
