@@ -1,0 +1,88 @@
+// Package service implements the use cases: role checks, transactions and the calls to the domain's rules.
+package service
+
+import (
+	"context"
+	"time"
+
+	"kakra/server/internal/auth"
+	"kakra/server/internal/domain"
+	"kakra/server/internal/notifications"
+	"kakra/server/internal/postgres"
+)
+
+// PhotoStore keeps customers' photos.
+type PhotoStore interface {
+	Put(ctx context.Context, key string, content []byte) error
+	Get(ctx context.Context, key string) ([]byte, error)
+}
+
+// Mailer sends mail to users.
+type Mailer interface {
+	SendResetCode(ctx context.Context, recipient, code string, lifetime time.Duration) error
+}
+
+// Options are the dependencies of a Service.
+type Options struct {
+	Store     *postgres.Store
+	Hub       *notifications.Hub
+	Signer    *auth.Signer
+	Passwords auth.PasswordHasher
+	Photos    PhotoStore
+	Mailer    Mailer
+	Clock     func() time.Time
+}
+
+// Service has one method for each use case.
+type Service struct {
+	store     *postgres.Store
+	hub       *notifications.Hub
+	signer    *auth.Signer
+	passwords auth.PasswordHasher
+	photos    PhotoStore
+	mailer    Mailer
+	clock     func() time.Time
+}
+
+// New returns a Service.
+func New(options Options) *Service {
+	return &Service{
+		store:     options.Store,
+		hub:       options.Hub,
+		signer:    options.Signer,
+		passwords: options.Passwords,
+		photos:    options.Photos,
+		mailer:    options.Mailer,
+		clock:     options.Clock,
+	}
+}
+
+// WithClock returns a copy of the service that takes the time from clock.
+func (s *Service) WithClock(clock func() time.Time) *Service {
+	clone := *s
+	clone.clock = clock
+	return &clone
+}
+
+// CheckReadiness fails while PostgreSQL is unreachable. Sales and payments need nothing else.
+func (s *Service) CheckReadiness(ctx context.Context) error {
+	return s.store.Ping(ctx)
+}
+
+// now has PostgreSQL's precision, so that a time is equal before and after it is stored.
+func (s *Service) now() time.Time {
+	return s.clock().UTC().Truncate(time.Microsecond)
+}
+
+// write runs fn under the firm's lock and notifies the firm's /live connections after the commit.
+func (s *Service) write(ctx context.Context, actor domain.Actor, fn func(tx *postgres.Tx) error) error {
+	if err := s.store.Write(ctx, actor.FirmID, fn); err != nil {
+		return err
+	}
+	s.hub.Notify(actor.FirmID.String())
+	return nil
+}
+
+func (s *Service) read(ctx context.Context, actor domain.Actor, fn func(tx *postgres.Tx) error) error {
+	return s.store.Read(ctx, actor.FirmID, fn)
+}
