@@ -27,7 +27,10 @@ function buildBundle(platform, bundlePath) {
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${bundlePath}.map`,
     ],
-    {env: {...process.env, EXPO_PUBLIC_API_URL: 'https://kakra.invalid'}},
+    {
+      stdio: 'inherit',
+      env: {...process.env, EXPO_PUBLIC_API_URL: 'https://kakra.invalid'},
+    },
   );
 }
 
