@@ -25,6 +25,14 @@ async function sendRequest(method, path, body, token) {
   return text ? JSON.parse(text) : undefined;
 }
 
+/** Returns the last mail to `email`, or undefined while none has arrived. */
+export async function readMail(email) {
+  const response = await fetch(
+    `${apiUrl}/dev/mail?to=${encodeURIComponent(email)}`,
+  );
+  return response.ok ? (await response.json()).text : undefined;
+}
+
 /** A user who acts through the API, to arrange what a test needs. */
 export class Account {
   #token;

@@ -74,6 +74,8 @@ export class Device {
   async goOffline() {
     // A phone has the app installed, so its own files load without a network.
     await this.context.route(isAppAsset, serveAsset);
+    // Chromium treats a page served this way as public, and blocks its sockets.
+    await this.#setPermission('loopback-network', 'granted');
     await this.context.setOffline(true);
   }
 

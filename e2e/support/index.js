@@ -3,7 +3,7 @@ import {Account} from './Account';
 import {Device} from './Device';
 
 export {expect};
-export {Account, createEmail, getToday} from './Account';
+export {Account, createEmail, getToday, readMail} from './Account';
 
 // Each test has its own firm, so tests run in parallel against one server.
 export const test = base.extend({
