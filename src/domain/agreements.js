@@ -1,14 +1,6 @@
-import {getAgreementStatus, getBalance, isAgreementOpen} from './ledger';
-import {sumAmounts} from './money';
+import {getAgreementStatus} from './ledger';
 
 /** @typedef {import('../services/api/schema').components['schemas']['Agreement']} Agreement */
-
-export const CANCEL_OUTCOMES = [
-  'mistake',
-  'returned',
-  'repossessed',
-  'written_off',
-];
 
 const STATUS_ORDER = ['delinquent', 'active', 'completed', 'cancelled'];
 
@@ -32,17 +24,4 @@ export function sortAgreements(agreements, today) {
       getRank(first) - getRank(second) ||
       Date.parse(second.createdAt) - Date.parse(first.createdAt),
   );
-}
-
-/**
- * @param {Agreement[]} agreements One customer's agreements.
- * @param {string} today
- * @returns {{balancePesewas: number, status: import('./ledger').AgreementStatus | null}} status is the most urgent one.
- */
-export function summarizeCustomer(agreements, today) {
-  const statuses = agreements.map(item => getAgreementStatus(item, today));
-  return {
-    balancePesewas: sumAmounts(agreements.filter(isAgreementOpen), getBalance),
-    status: STATUS_ORDER.find(status => statuses.includes(status)) ?? null,
-  };
 }

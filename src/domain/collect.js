@@ -146,3 +146,28 @@ export function buildCollectList({agreements, interactions, payments, today}) {
     ),
   };
 }
+
+/**
+ * An overdue agreement that is promised for today matches both filters.
+ * @param {ReturnType<typeof buildCollectList>} list
+ * @param {'all' | 'overdue' | 'due' | 'promised' | 'week'} filter
+ * @returns {CollectEntry[]}
+ */
+export function filterCollectList({entries, upcomingEntries}, filter) {
+  switch (filter) {
+    case 'all':
+      return entries;
+    case 'week':
+      return upcomingEntries;
+    case 'overdue':
+      return entries.filter(entry => entry.daysLate > 0);
+    default:
+      return entries.filter(entry => entry.reason === filter);
+  }
+}
+
+/** @type {(entries: CollectEntry[]) => [string, CollectEntry[]][]} */
+export function groupEntriesByDate(entries) {
+  const dates = new Set(entries.map(entry => entry.date));
+  return [...dates].map(date => [date, entries.filter(entry => entry.date === date)]);
+}

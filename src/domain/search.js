@@ -62,3 +62,12 @@ export function getCustomerSearchText(customer) {
 export function searchCustomers(customers, query) {
   return searchRecords(customers, query, getCustomerSearchText);
 }
+
+/**
+ * For short lists, such as products and users.
+ * @template {{name: string}} T
+ * @type {(records: T[], query: string) => T[]}
+ */
+export function searchByName(records, query) {
+  return searchRecords(records, query, ({name}) => normalizeSearchText(name));
+}

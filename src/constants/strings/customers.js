@@ -12,8 +12,8 @@ export const customerStrings = {
       message: 'Add a customer, then record their first sale.',
     },
     mine: {
-      title: 'None of these customers is yours yet.',
-      message: 'Customers you add or collect from appear here.',
+      title: 'You have no one to collect from yet.',
+      message: 'Customers whose payments you collect appear here.',
     },
     delinquent: {
       title: 'No one is delinquent.',
@@ -24,7 +24,7 @@ export const customerStrings = {
   title: 'Customer',
   edit: 'Edit customer',
   call: name => `Call ${name}`,
-  photoOf: name => `Photo of ${name}`,
+  photoOf: name => `Photo of ${name || 'the customer'}`,
   tabs: {payments: 'Payments', notes: 'Notes', details: 'Details'},
   newSale: 'New sale',
   addNote: 'Add note',
@@ -64,27 +64,27 @@ export const customerFormStrings = {
   address: 'Address (optional)',
   addressPlaceholder: 'Area and a landmark',
   save: 'Save customer',
-  saved: 'Customer saved',
-  samePhone: name => `${name} already has this phone number.`,
-  sameNationalId: name => `${name} already has this ID number.`,
+  duplicates: {
+    phone: name => `${name} already has this phone number.`,
+    nationalId: name => `${name} already has this ID number.`,
+  },
   openExisting: 'Open',
   useExisting: 'Use',
   photo: {
     take: 'Add photo',
     retake: 'Change photo',
-    preview: 'Customer’s photo',
-    denied:
+    notices: {denied:
       'Kakra is not allowed to use the camera, so the photo is skipped. You can allow it in the phone’s settings.',
-    unavailable: 'The camera is not available, so the photo is skipped.',
+    unavailable: 'The camera is not available, so the photo is skipped.'},
     notSaved: 'The customer is saved, but the photo could not be kept.',
   },
   location: {
     label: 'GPS location (optional)',
     capture: 'Use my current location',
     searching: 'Finding your location…',
-    denied:
+    notices: {denied:
       'Kakra is not allowed to use your location. You can save without it.',
     unavailable:
-      'Your location could not be found. Try again outdoors, or save without it.',
+      'Your location could not be found. Try again outdoors, or save without it.'},
   },
 };

@@ -1,5 +1,6 @@
 export const interactionStrings = {
   title: 'Add note',
+  promiseFormTitle: 'Promise to pay',
   kind: 'Type',
   kinds: {visit: 'Visit', call: 'Call', note: 'Note', promise: 'Promise'},
   outcomes: {not_at_home: 'Not at home', refused: 'Refused to pay'},
@@ -10,7 +11,7 @@ export const interactionStrings = {
   promiseDatePast: 'Choose today or a later date.',
   promiseAmount: 'Amount (optional)',
   promiseHint: 'The customer returns to the Collect list on that day.',
-  agreement: 'For',
+  agreement: 'Agreement',
   promiseTitle: (amount, date) =>
     amount ? `Promised ${amount} on ${date}` : `Promised to pay on ${date}`,
   promiseStatuses: {kept: 'Kept', broken: 'Broken', open: 'Waiting'},

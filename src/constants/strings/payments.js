@@ -1,5 +1,3 @@
-import {formatCount} from './counts';
-
 export const paymentStrings = {
   title: 'Log payment',
   methods: {cash: 'Cash', momo: 'Mobile money'},
@@ -43,9 +41,8 @@ export const paymentStrings = {
 
 export const receiptStrings = {
   title: 'Receipt',
-  paymentRecorded: 'Payment recorded',
-  depositRecorded: 'Deposit recorded',
-  voided: 'Payment voided',
+  paymentHeadings: {recorded: 'Payment recorded', voided: 'Payment voided'},
+  depositHeadings: {recorded: 'Deposit recorded', voided: 'Deposit voided'},
   waitingToSync: 'Saved on this phone, waiting to sync',
   synced: 'Sent to the office',
   mistakeReported: 'Reported to the office as a mistake',
@@ -54,6 +51,7 @@ export const receiptStrings = {
   number: 'Receipt number',
   copyNumber: 'Copy receipt number',
   copied: 'Receipt number copied',
+  firm: 'Firm',
   customer: 'Customer',
   goods: 'Goods',
   method: 'Paid by',
@@ -87,7 +85,7 @@ export const receiptStrings = {
       `${amount} goes back on ${name}’s balance. The payment stays in the history, marked as voided.`,
     confirm: 'Void payment',
     cancel: 'Keep payment',
-    done: 'Payment voided',
+    done: 'The payment is voided',
   },
 };
 
@@ -107,5 +105,5 @@ export const messageStrings = {
   statementHeading: (firm, name, date) =>
     `${firm}: statement for ${name}, ${date}`,
   agreementPaid: (goods, paid, total) => `${goods}: paid ${paid} of ${total}`,
-  latestPayments: count => `Last ${formatCount(count, 'payment')}:`,
+  latestPayments: 'Latest payments:',
 };

@@ -8,6 +8,7 @@ export const workerHomeStrings = {
   cashInHand: amount => `Cash in hand ${amount}`,
   tasks: 'Today’s tasks',
   seeAll: 'See all',
+  seeAllCount: count => `See all ${count}`,
   noTasks: 'No tasks for today',
   noTasksDetail: 'Tasks from the office appear here.',
   toVisit: count => `${formatCount(count, 'customer')} to visit`,

@@ -1,0 +1,25 @@
+import {useNavigation} from '@react-navigation/native';
+import {observer} from 'mobx-react-lite';
+import {Amount, Badge, IconTile, ListRow} from '../../components';
+import {routes} from '../../constants/routes';
+import {paymentStrings} from '../../constants/strings/payments';
+import {formatTime} from '../../domain/dates';
+import {useStores} from '../../hooks/useStores';
+import {METHOD_TILES} from '../payment/methods';
+
+export const CollectionRow = observer(function CollectionRow({payment}) {
+  const navigation = useNavigation();
+  const {id, customerId, method} = payment;
+  const customer = useStores().customers.getById(customerId);
+
+  return (
+    <ListRow
+      leading={<IconTile {...METHOD_TILES[method]} />}
+      title={customer?.fullName}
+      subtitle={`${paymentStrings.methods[method]} · ${formatTime(payment.recordedAt)}`}
+      value={<Amount pesewas={payment.amountPesewas} />}
+      caption={payment.isPending && <Badge label={paymentStrings.notSynced} tone="warning" />}
+      onPress={() => navigation.navigate(routes.Receipt, {customerId, paymentId: id})}
+    />
+  );
+});

@@ -1,0 +1,36 @@
+import {memo} from 'react';
+import {Amount, Badge, icons, IconTile, ListRow} from '../../components';
+import {myCashStrings as strings} from '../../constants/strings/myCash';
+import {paymentStrings} from '../../constants/strings/payments';
+import {formatDate, getBusinessDate} from '../../domain/dates';
+import {formatAmount} from '../../domain/money';
+
+function getStatusBadge({confirmedAt, countedPesewas, declaredPesewas, isPending}) {
+  if (!confirmedAt) {
+    return {label: isPending ? paymentStrings.notSynced : strings.waiting, tone: 'warning'};
+  }
+  const differencePesewas = countedPesewas - declaredPesewas;
+  if (differencePesewas < 0) {
+    return {label: strings.short(formatAmount(-differencePesewas)), tone: 'danger'};
+  }
+  return differencePesewas > 0
+    ? {label: strings.over(formatAmount(differencePesewas)), tone: 'info'}
+    : {label: strings.confirmed, tone: 'success'};
+}
+
+export const HandoverRow = memo(function HandoverRow({handover}) {
+  const badge = getStatusBadge(handover);
+  const countText = handover.confirmedAt
+    ? strings.counted(formatAmount(handover.countedPesewas))
+    : strings.notCounted;
+
+  return (
+    <ListRow
+      leading={<IconTile icon={icons.cash} tone={badge.tone} />}
+      title={formatDate(getBusinessDate(handover.createdAt))}
+      subtitle={[countText, handover.note].filter(Boolean).join(' · ')}
+      value={<Amount pesewas={handover.declaredPesewas} />}
+      caption={<Badge {...badge} />}
+    />
+  );
+});

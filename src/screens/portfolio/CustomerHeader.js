@@ -1,0 +1,36 @@
+import {observer} from 'mobx-react-lite';
+import {useEffect} from 'react';
+import {View} from 'react-native';
+import {Row, Text} from '../../components';
+import {tw} from '../../constants/theme';
+import {formatPhone} from '../../domain/phone';
+import {useStores} from '../../hooks/useStores';
+import {CustomerPhoto} from '../customers/CustomerPhoto';
+import {CallButton} from '../shared/CallButton';
+
+const LONG_NAME_LENGTH = 16;
+
+export const CustomerHeader = observer(function CustomerHeader({customer}) {
+  const {photos} = useStores();
+  const {fullName, phone, addressText} = customer;
+
+  useEffect(() => {
+    photos.load(customer);
+  }, [photos, customer]);
+
+  return (
+    <Row>
+      <CustomerPhoto name={fullName} uri={photos.getUri(customer)} />
+      <View style={tw`flex-1`}>
+        <Text variant={fullName.length > LONG_NAME_LENGTH ? 'figure' : 'title'}>{fullName}</Text>
+        <Text variant="secondary">{formatPhone(phone)}</Text>
+        {Boolean(addressText) && (
+          <Text variant="secondary" numberOfLines={2}>
+            {addressText}
+          </Text>
+        )}
+      </View>
+      <CallButton customer={customer} />
+    </Row>
+  );
+});

@@ -1,0 +1,91 @@
+import {observer} from 'mobx-react-lite';
+import {useState} from 'react';
+import {CardList, IconButton, icons, Row, Screen, SegmentedControl} from '../../components';
+import {routes} from '../../constants/routes';
+import {customerStrings as strings} from '../../constants/strings/customers';
+import {sortAgreements} from '../../domain/agreements';
+import {isAgreementOpen} from '../../domain/ledger';
+import {useCustomerHistory} from '../../hooks/useCustomerHistory';
+import {useStores} from '../../hooks/useStores';
+import {getPaymentListProps} from '../payment/paymentList';
+import {SyncBanner} from '../shared';
+import {HistoryStatus} from '../shared/HistoryStatus';
+import {MissingRecordScreen} from '../shared/MissingRecordScreen';
+import {createOptions} from '../shared/options';
+import {RejectionNotice} from '../shared/RejectionNotice';
+import {AgreementCards} from './AgreementCards';
+import {CustomerHeader} from './CustomerHeader';
+import {DetailsCard} from './DetailsCard';
+import {InteractionRow} from './InteractionRow';
+import {PortfolioActions} from './PortfolioActions';
+import {StatementButton} from './StatementButton';
+
+const TABS = createOptions(strings.tabs);
+
+function getNoteListProps(history) {
+  return {
+    items: history.interactions,
+    renderItem: interaction => <InteractionRow interaction={interaction} />,
+    footer: (
+      <HistoryStatus
+        history={history}
+        isEmpty={history.interactions.length === 0}
+        icon={icons.note}
+        title={strings.noNotesTitle}
+        message={strings.noNotesMessage}
+      />
+    ),
+  };
+}
+
+export const PortfolioScreen = observer(function PortfolioScreen({navigation, route}) {
+  const {customerId} = route.params;
+  const root = useStores();
+  const history = useCustomerHistory(customerId);
+  const [tab, setTab] = useState('payments');
+  const customer = root.customers.getById(customerId);
+
+  if (!customer) {
+    return <MissingRecordScreen title={strings.title} />;
+  }
+  const agreements = sortAgreements(root.agreements.listByCustomer(customerId), root.clock.today);
+  const getListProps = {
+    payments: () => getPaymentListProps(agreements, history),
+    notes: () => getNoteListProps(history),
+    details: () => ({items: [], footer: <DetailsCard customer={customer} />}),
+  }[tab];
+
+  return (
+    <Screen
+      title={strings.title}
+      onBack={navigation.goBack}
+      isScrollable={false}
+      headerRight={
+        <Row gap={0}>
+          {agreements.length > 0 && (
+            <StatementButton customer={customer} agreements={agreements} payments={history.payments} />
+          )}
+          <IconButton
+            icon={icons.edit}
+            label={strings.edit}
+            onPress={() => navigation.navigate(routes.CustomerForm, {customerId})}
+          />
+        </Row>
+      }
+      footer={<PortfolioActions customerId={customerId} hasBalance={agreements.some(isAgreementOpen)} />}>
+      <CardList
+        {...getListProps()}
+        onRefresh={() => root.sync.syncNow()}
+        header={
+          <>
+            <SyncBanner />
+            <RejectionNotice recordId={customerId} formRoute={routes.CustomerForm} />
+            <CustomerHeader customer={customer} />
+            <AgreementCards agreements={agreements} />
+            <SegmentedControl options={TABS} value={tab} onChange={setTab} />
+          </>
+        }
+      />
+    </Screen>
+  );
+});

@@ -1,0 +1,56 @@
+import {observer} from 'mobx-react-lite';
+import {ActionSheet, IconButton, icons, showToast} from '../../components';
+import {agreementStrings} from '../../constants/strings/agreements';
+import {customerStrings} from '../../constants/strings/customers';
+import {buildStatementText} from '../../domain/receipt';
+import {useActionRunner} from '../../hooks/useActionRunner';
+import {useDisclosure} from '../../hooks/useDisclosure';
+import {useOnlineAction} from '../../hooks/useOnlineAction';
+import {useServices} from '../../hooks/useServices';
+import {useStores} from '../../hooks/useStores';
+
+const strings = customerStrings.statement;
+
+export const StatementButton = observer(function StatementButton({customer, agreements, payments}) {
+  const {session, clock, office, sync} = useStores();
+  const {share, links} = useServices();
+  const {requireOnline} = useOnlineAction();
+  const runAction = useActionRunner();
+  const sheet = useDisclosure();
+  const buildText = () =>
+    buildStatementText({firm: session.firm, customer, agreements, payments, today: clock.today});
+
+  // The server draws the PDF, so it needs this phone's unsent payments first.
+  async function sharePdf() {
+    showToast(agreementStrings.preparingPdf, 'info');
+    await sync.syncNow();
+    await office.documents.shareStatementPdf(customer.id);
+  }
+
+  const actions = [
+    {
+      label: strings.sms,
+      icon: icons.sms,
+      onPress: () => runAction(() => links.openSmsComposer(customer.phone, buildText())),
+    },
+    {
+      label: strings.share,
+      icon: icons.share,
+      onPress: () => runAction(() => share.shareText({title: strings.title, message: buildText()})),
+    },
+    requireOnline({label: strings.pdf, icon: icons.document, onPress: () => runAction(sharePdf)}),
+  ];
+
+  return (
+    <>
+      <IconButton icon={icons.document} label={strings.open} onPress={sheet.open} />
+      <ActionSheet
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
+        title={strings.title}
+        message={strings.message}
+        actions={actions}
+      />
+    </>
+  );
+});
