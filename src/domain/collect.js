@@ -137,7 +137,9 @@ export function buildCollectList({agreements, interactions, payments, today}) {
     entries: entries.sort(compareUrgency),
     upcomingEntries: allEntries
       .filter(entry => entry.date > today && entry.date <= lastDate)
-      .sort((first, second) => Date.parse(first.date) - Date.parse(second.date)),
+      .sort(
+        (first, second) => Date.parse(first.date) - Date.parse(second.date),
+      ),
     duePesewas: sumAmounts(entries),
     customerCount: countCustomers([...entries, ...paidAgreements]),
     paidCustomerCount: countCustomers(paidAgreements),
@@ -169,5 +171,8 @@ export function filterCollectList({entries, upcomingEntries}, filter) {
 /** @type {(entries: CollectEntry[]) => [string, CollectEntry[]][]} */
 export function groupEntriesByDate(entries) {
   const dates = new Set(entries.map(entry => entry.date));
-  return [...dates].map(date => [date, entries.filter(entry => entry.date === date)]);
+  return [...dates].map(date => [
+    date,
+    entries.filter(entry => entry.date === date),
+  ]);
 }

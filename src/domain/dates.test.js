@@ -13,7 +13,9 @@ test('getBusinessDate returns the date in Accra for a time with an offset', () =
 });
 
 test('formatDateTime returns the time in Accra', () => {
-  expect(formatDateTime('2027-01-31T15:05:00+01:00')).toBe('31 Jan 2027, 14:05');
+  expect(formatDateTime('2027-01-31T15:05:00+01:00')).toBe(
+    '31 Jan 2027, 14:05',
+  );
 });
 
 test('addDaysToDate crosses a leap day', () => {

@@ -49,6 +49,8 @@ export function listMoneyReceived(agreements, payments) {
       : createDepositEntry(agreement),
   );
   return [...saleEntries, ...payments]
-    .filter(item => item.amountPesewas > 0 && agreementIds.has(item.agreementId))
+    .filter(
+      item => item.amountPesewas > 0 && agreementIds.has(item.agreementId),
+    )
     .sort((first, second) => comparePayments(second, first));
 }

@@ -29,12 +29,19 @@ describe('parseAmount', () => {
     expect(parseAmount(text)).toBe(expected);
   });
 
-  test.each(['', '.', 'GHS', '-5', '1e3', '1.200', '0,500', '1,20,000', '₵.50'])(
-    'rejects %p',
-    text => {
-      expect(parseAmount(text)).toBeNull();
-    },
-  );
+  test.each([
+    '',
+    '.',
+    'GHS',
+    '-5',
+    '1e3',
+    '1.200',
+    '0,500',
+    '1,20,000',
+    '₵.50',
+  ])('rejects %p', text => {
+    expect(parseAmount(text)).toBeNull();
+  });
 
   test('inverts formatMoney', () => {
     const property = fc.property(fc.nat(MAX_AMOUNT_PESEWAS), expected => {

@@ -49,7 +49,13 @@ function listBalanceLines({balancePesewas, arrearsPesewas, nextDue}) {
  * @param {import('./ledger').AgreementSummary} receipt.summary
  * @returns {string}
  */
-export function buildReceiptText({firm, customer, agreement, payment, summary}) {
+export function buildReceiptText({
+  firm,
+  customer,
+  agreement,
+  payment,
+  summary,
+}) {
   const describeGoods =
     payment.kind === 'deposit'
       ? messageStrings.forDeposit
@@ -92,7 +98,13 @@ function describeAgreement(agreement, today) {
  * @param {string} statement.today
  * @returns {string}
  */
-export function buildStatementText({firm, customer, agreements, payments, today}) {
+export function buildStatementText({
+  firm,
+  customer,
+  agreements,
+  payments,
+  today,
+}) {
   const statedAgreements = agreements.some(isAgreementOpen)
     ? agreements.filter(isAgreementOpen)
     : agreements.filter(agreement => !agreement.cancelledAt);
@@ -104,8 +116,14 @@ export function buildStatementText({firm, customer, agreements, payments, today}
         `${formatDate(getPaymentDate(entry))}: ${formatMoney(entry.amountPesewas)}`,
     );
   return [
-    messageStrings.statementHeading(firm.name, customer.fullName, formatDate(today)),
-    ...statedAgreements.flatMap(agreement => describeAgreement(agreement, today)),
+    messageStrings.statementHeading(
+      firm.name,
+      customer.fullName,
+      formatDate(today),
+    ),
+    ...statedAgreements.flatMap(agreement =>
+      describeAgreement(agreement, today),
+    ),
     paymentLines.length > 0 && messageStrings.latestPayments,
     ...paymentLines,
   ]

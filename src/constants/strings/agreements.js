@@ -113,7 +113,8 @@ export const saleStrings = {
     plan: (count, frequency) =>
       `${formatCount(count, `${frequency} instalment`)} of`,
     totalPayable: 'Total payable',
-    paidInFull: 'The deposit covers the whole price, so there are no instalments.',
+    paidInFull:
+      'The deposit covers the whole price, so there are no instalments.',
     incomplete: 'Fill in the terms to see the schedule.',
     showAll: count => `Show all ${count}`,
     showFewer: 'Show fewer',
@@ -123,7 +124,8 @@ export const saleStrings = {
   guarantorName: 'Guarantor’s name (optional)',
   guarantorPhone: 'Guarantor’s phone (optional)',
   isExisting: 'Existing agreement',
-  isExistingHint: 'From your paper book. What is already paid is not counted as a collection.',
+  isExistingHint:
+    'From your paper book. What is already paid is not counted as a collection.',
   saleDate: 'Sale date',
   openingPaid: 'Paid so far',
   openingPaidHint: 'Without the deposit',

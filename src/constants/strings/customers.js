@@ -42,6 +42,7 @@ export const customerStrings = {
     addedOn: 'Added on',
     missing: 'Not recorded',
   },
+  history: 'History',
   statement: {
     title: 'Statement',
     message: 'Give the customer their balances and latest payments.',
@@ -73,18 +74,22 @@ export const customerFormStrings = {
   photo: {
     take: 'Add photo',
     retake: 'Change photo',
-    notices: {denied:
-      'Kakra is not allowed to use the camera, so the photo is skipped. You can allow it in the phone’s settings.',
-    unavailable: 'The camera is not available, so the photo is skipped.'},
+    notices: {
+      denied:
+        'Kakra is not allowed to use the camera, so the photo is skipped. You can allow it in the phone’s settings.',
+      unavailable: 'The camera is not available, so the photo is skipped.',
+    },
     notSaved: 'The customer is saved, but the photo could not be kept.',
   },
   location: {
     label: 'GPS location (optional)',
     capture: 'Use my current location',
     searching: 'Finding your location…',
-    notices: {denied:
-      'Kakra is not allowed to use your location. You can save without it.',
-    unavailable:
-      'Your location could not be found. Try again outdoors, or save without it.'},
+    notices: {
+      denied:
+        'Kakra is not allowed to use your location. You can save without it.',
+      unavailable:
+        'Your location could not be found. Try again outdoors, or save without it.',
+    },
   },
 };

@@ -10,9 +10,13 @@ export const myCashStrings = {
   empty: {
     handovers: {
       title: 'No handovers yet.',
-      message: 'When you give cash to the office, declare it here. The office counts it and confirms.',
+      message:
+        'When you give cash to the office, declare it here. The office counts it and confirms.',
     },
-    payments: {title: 'No payments today.', message: 'Payments that you log today appear here.'},
+    payments: {
+      title: 'No payments today.',
+      message: 'Payments that you log today appear here.',
+    },
   },
   waiting: 'Waiting',
   confirmed: 'Confirmed',
@@ -24,7 +28,8 @@ export const myCashStrings = {
   handOverMessage:
     'Your cash in hand goes down by what the office counts. Any difference carries forward.',
   amount: 'Amount handed over',
-  aboveCashInHand: amount => `This is more than the ${amount} you have left to hand over.`,
+  aboveCashInHand: amount =>
+    `This is more than the ${amount} you have left to hand over.`,
   note: 'Note (optional)',
   declare: 'Declare handover',
   declared: 'Handover declared',

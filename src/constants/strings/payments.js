@@ -33,7 +33,6 @@ export const paymentStrings = {
   deposit: 'Deposit',
   openingAmount: 'Paid before Kakra',
   voided: 'voided',
-  notSynced: 'Not synced',
   noPaymentsTitle: 'No payments yet.',
   noPaymentsMessage: 'Each payment appears here with its receipt.',
   historySyncing: 'Older payments and notes are still downloading.',

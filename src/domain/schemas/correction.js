@@ -1,5 +1,8 @@
 import {object, string} from 'yup';
-import {MAX_COURT_ORDER_LENGTH, MAX_REASON_LENGTH} from '../../constants/limits';
+import {
+  MAX_COURT_ORDER_LENGTH,
+  MAX_REASON_LENGTH,
+} from '../../constants/limits';
 import {cancelStrings} from '../../constants/strings/agreements';
 import {receiptStrings} from '../../constants/strings/payments';
 import {createTextField} from './fields';

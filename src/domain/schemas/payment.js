@@ -10,7 +10,10 @@ export const paymentSchema = object({
   amountPesewas: createPositiveAmountField().when(
     '$balancePesewas',
     ([balancePesewas], field) =>
-      field.max(balancePesewas, strings.overBalance(formatMoney(balancePesewas))),
+      field.max(
+        balancePesewas,
+        strings.overBalance(formatMoney(balancePesewas)),
+      ),
   ),
   method: string().required().oneOf(PAYMENT_METHODS),
   reference: createTextField(MAX_REFERENCE_LENGTH),

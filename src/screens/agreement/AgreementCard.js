@@ -1,6 +1,14 @@
 import {observer} from 'mobx-react-lite';
 import {View} from 'react-native';
-import {Amount, Badge, Card, icons, ProgressBar, Row, Text} from '../../components';
+import {
+  Amount,
+  Badge,
+  Card,
+  icons,
+  ProgressBar,
+  Row,
+  Text,
+} from '../../components';
 import {
   agreementStrings as strings,
   cancelStrings,
@@ -21,7 +29,9 @@ function describeStanding(agreement, summary, today) {
   const {nextDue, arrearsPesewas, amountDuePesewas, creditPesewas} = summary;
   if (agreement.cancelledAt) {
     const date = formatShortDate(getBusinessDate(agreement.cancelledAt), today);
-    const outcome = cancelStrings.outcomes[agreement.cancelOutcome] ?? strings.statuses.cancelled;
+    const outcome =
+      cancelStrings.outcomes[agreement.cancelOutcome] ??
+      strings.statuses.cancelled;
     return {
       color: 'secondary',
       headline: strings.cancelledOn(outcome, date),
@@ -44,7 +54,10 @@ function describeStanding(agreement, summary, today) {
     };
   }
   if (amountDuePesewas > 0) {
-    return {color: 'info', headline: strings.dueToday(formatMoney(amountDuePesewas))};
+    return {
+      color: 'info',
+      headline: strings.dueToday(formatMoney(amountDuePesewas)),
+    };
   }
   return {
     color: 'success',
@@ -58,7 +71,11 @@ function Progress({summary}) {
     <ProgressBar
       value={summary.paidPesewas}
       max={summary.financedPesewas}
-      marker={summary.nextDue && summary.dueByTodayPesewas > 0 ? summary.dueByTodayPesewas : undefined}
+      marker={
+        summary.nextDue && summary.dueByTodayPesewas > 0
+          ? summary.dueByTodayPesewas
+          : undefined
+      }
       accessibilityLabel={strings.progress(
         formatMoney(summary.paidPesewas),
         formatMoney(summary.financedPesewas),
@@ -67,7 +84,11 @@ function Progress({summary}) {
   );
 }
 
-export const AgreementCard = observer(function AgreementCard({agreement, subtitle, onPress}) {
+export const AgreementCard = observer(function AgreementCard({
+  agreement,
+  subtitle,
+  onPress,
+}) {
   const {agreements, clock} = useStores();
   const summary = agreements.getSummary(agreement);
   const standing = describeStanding(agreement, summary, clock.today);
@@ -79,7 +100,10 @@ export const AgreementCard = observer(function AgreementCard({agreement, subtitl
           <Text variant="rowTitle">{agreement.productName}</Text>
           {subtitle && <Text variant="secondary">{subtitle}</Text>}
         </View>
-        <Badge label={strings.statuses[summary.status]} {...STATUS_BADGES[summary.status]} />
+        <Badge
+          label={strings.statuses[summary.status]}
+          {...STATUS_BADGES[summary.status]}
+        />
       </Row>
       <Row isSpread gap={1} style={tw`flex-wrap`}>
         <Amount
@@ -87,7 +111,9 @@ export const AgreementCard = observer(function AgreementCard({agreement, subtitl
           size="title"
           isVoided={summary.status === 'cancelled'}
         />
-        <Text variant="secondary">{strings.leftOf(formatAmount(summary.financedPesewas))}</Text>
+        <Text variant="secondary">
+          {strings.leftOf(formatAmount(summary.financedPesewas))}
+        </Text>
       </Row>
       {summary.financedPesewas > 0 && <Progress summary={summary} />}
       <Text variant="secondary">

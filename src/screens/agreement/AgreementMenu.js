@@ -2,7 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {ActionSheet, IconButton, icons, showToast} from '../../components';
 import {routes} from '../../constants/routes';
-import {agreementStrings as strings, cancelStrings} from '../../constants/strings/agreements';
+import {
+  agreementStrings as strings,
+  cancelStrings,
+} from '../../constants/strings/agreements';
 import {isAgreementOpen} from '../../domain/ledger';
 import {useActionRunner} from '../../hooks/useActionRunner';
 import {useDisclosure} from '../../hooks/useDisclosure';
@@ -11,7 +14,10 @@ import {useStores} from '../../hooks/useStores';
 import {CancelSheet} from './CancelSheet';
 import {CollectorSheet} from './CollectorSheet';
 
-export const AgreementMenu = observer(function AgreementMenu({agreement, customer}) {
+export const AgreementMenu = observer(function AgreementMenu({
+  agreement,
+  customer,
+}) {
   const navigation = useNavigation();
   const {session, office} = useStores();
   const {isOnline, requireOnline} = useOnlineAction();
@@ -35,12 +41,21 @@ export const AgreementMenu = observer(function AgreementMenu({agreement, custome
     {
       label: strings.viewCustomer,
       icon: icons.user,
-      onPress: () => navigation.navigate(routes.Customer, {customerId: customer.id}),
+      onPress: () =>
+        navigation.navigate(routes.Customer, {customerId: customer.id}),
     },
-    requireSynced({label: strings.sharePdf, icon: icons.document, onPress: () => runAction(sharePdf)}),
+    requireSynced({
+      label: strings.sharePdf,
+      icon: icons.document,
+      onPress: () => runAction(sharePdf),
+    }),
     session.isAdmin &&
       isAgreementOpen(agreement) &&
-      requireSynced({label: strings.changeCollector, icon: icons.workers, onPress: collectorSheet.open}),
+      requireSynced({
+        label: strings.changeCollector,
+        icon: icons.workers,
+        onPress: collectorSheet.open,
+      }),
     session.isAdmin &&
       !agreement.cancelledAt &&
       requireSynced({
@@ -53,9 +68,22 @@ export const AgreementMenu = observer(function AgreementMenu({agreement, custome
 
   return (
     <>
-      <IconButton icon={icons.more} label={strings.moreActions} onPress={menu.open} />
-      <ActionSheet isOpen={menu.isOpen} onClose={menu.close} title={agreement.productName} actions={actions} />
-      <CollectorSheet isOpen={collectorSheet.isOpen} onClose={collectorSheet.close} agreement={agreement} />
+      <IconButton
+        icon={icons.more}
+        label={strings.moreActions}
+        onPress={menu.open}
+      />
+      <ActionSheet
+        isOpen={menu.isOpen}
+        onClose={menu.close}
+        title={agreement.productName}
+        actions={actions}
+      />
+      <CollectorSheet
+        isOpen={collectorSheet.isOpen}
+        onClose={collectorSheet.close}
+        agreement={agreement}
+      />
       <CancelSheet
         isOpen={cancelSheet.isOpen}
         onClose={cancelSheet.close}

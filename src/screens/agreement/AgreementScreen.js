@@ -1,6 +1,13 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {Button, CardList, EmptyState, icons, Screen, SegmentedControl} from '../../components';
+import {
+  Button,
+  CardList,
+  EmptyState,
+  icons,
+  Screen,
+  SegmentedControl,
+} from '../../components';
 import {routes} from '../../constants/routes';
 import {agreementStrings as strings} from '../../constants/strings/agreements';
 import {paymentStrings} from '../../constants/strings/payments';
@@ -25,7 +32,10 @@ function getScheduleListProps(agreement, today) {
     items: listInstalments(agreement, today),
     keyExtractor: instalment => instalment.seq,
     renderItem: instalment => (
-      <InstalmentRow instalment={instalment} isCancelled={Boolean(agreement.cancelledAt)} />
+      <InstalmentRow
+        instalment={instalment}
+        isCancelled={Boolean(agreement.cancelledAt)}
+      />
     ),
     emptyState: (
       <EmptyState
@@ -38,7 +48,11 @@ function getScheduleListProps(agreement, today) {
   };
 }
 
-const AgreementView = observer(function AgreementView({agreement, customer, navigation}) {
+const AgreementView = observer(function AgreementView({
+  agreement,
+  customer,
+  navigation,
+}) {
   const {clock, sync} = useStores();
   const history = useCustomerHistory(customer.id);
   const [tab, setTab] = useState('schedule');
@@ -58,7 +72,11 @@ const AgreementView = observer(function AgreementView({agreement, customer, navi
         isAgreementOpen(agreement) && (
           <Button
             label={paymentStrings.title}
-            onPress={() => navigation.navigate(routes.LogPayment, {agreementId: agreement.id})}
+            onPress={() =>
+              navigation.navigate(routes.LogPayment, {
+                agreementId: agreement.id,
+              })
+            }
           />
         )
       }>
@@ -68,10 +86,16 @@ const AgreementView = observer(function AgreementView({agreement, customer, navi
         header={
           <>
             <SyncBanner />
-            <RejectionNotice recordId={agreement.id} formRoute={routes.NewSale} />
+            <RejectionNotice
+              recordId={agreement.id}
+              formRoute={routes.NewSale}
+            />
             <AgreementCard
               agreement={agreement}
-              subtitle={strings.soldOn(customer.fullName, formatDate(agreement.saleDate))}
+              subtitle={strings.soldOn(
+                customer.fullName,
+                formatDate(agreement.saleDate),
+              )}
             />
             <SegmentedControl options={TABS} value={tab} onChange={setTab} />
           </>
@@ -81,7 +105,10 @@ const AgreementView = observer(function AgreementView({agreement, customer, navi
   );
 });
 
-export const AgreementScreen = observer(function AgreementScreen({navigation, route}) {
+export const AgreementScreen = observer(function AgreementScreen({
+  navigation,
+  route,
+}) {
   const {agreements, customers} = useStores();
   const agreement = agreements.getById(route.params.agreementId);
   const customer = customers.getById(agreement?.customerId);
@@ -89,5 +116,11 @@ export const AgreementScreen = observer(function AgreementScreen({navigation, ro
   if (!customer) {
     return <MissingRecordScreen title={strings.title} />;
   }
-  return <AgreementView agreement={agreement} customer={customer} navigation={navigation} />;
+  return (
+    <AgreementView
+      agreement={agreement}
+      customer={customer}
+      navigation={navigation}
+    />
+  );
 });

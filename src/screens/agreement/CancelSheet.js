@@ -1,5 +1,11 @@
 import {useWatch} from 'react-hook-form';
-import {ConfirmSheet, Notice, SelectField, showToast, TextField} from '../../components';
+import {
+  ConfirmSheet,
+  Notice,
+  SelectField,
+  showToast,
+  TextField,
+} from '../../components';
 import {cancelStrings as strings} from '../../constants/strings/agreements';
 import {hasProtectedGoods, isExistingAgreement} from '../../domain/agreements';
 import {getBalance} from '../../domain/ledger';
@@ -54,12 +60,21 @@ export function CancelSheet({agreement, customer, isOpen, onClose}) {
         options={OUTCOME_OPTIONS}
       />
       {outcome === 'mistake' && hasCashDeposit && (
-        <Notice message={strings.depositRemoved(formatMoney(agreement.depositPesewas))} />
+        <Notice
+          message={strings.depositRemoved(
+            formatMoney(agreement.depositPesewas),
+          )}
+        />
       )}
       {outcome === 'repossessed' && isProtected && (
         <>
           <Notice tone="warning" message={strings.protectedGoods} />
-          <TextField form={form} name="courtOrderReference" label={strings.courtOrder} nextField="reason" />
+          <TextField
+            form={form}
+            name="courtOrderReference"
+            label={strings.courtOrder}
+            nextField="reason"
+          />
         </>
       )}
       <TextField form={form} name="reason" label={strings.reason} />

@@ -22,7 +22,10 @@ export function CollectorSheet({agreement, ...sheetProps}) {
       describeItem={user => ({
         leading: <Avatar name={user.name} />,
         title: user.name,
-        subtitle: user.id === agreement.collectorId ? strings.currentCollector : undefined,
+        subtitle:
+          user.id === agreement.collectorId
+            ? strings.currentCollector
+            : undefined,
       })}
       onSelect={user => runAction(() => assignCollector(user))}
     />

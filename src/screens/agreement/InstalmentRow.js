@@ -24,7 +24,10 @@ export function InstalmentRow({instalment, isCancelled}) {
   const isDropped = isCancelled && instalment.status !== 'paid';
   const badge = isDropped
     ? {label: strings.statuses.cancelled, tone: 'neutral'}
-    : {label: strings.instalmentStatuses[instalment.status], ...STATUS_BADGES[instalment.status]};
+    : {
+        label: strings.instalmentStatuses[instalment.status],
+        ...STATUS_BADGES[instalment.status],
+      };
 
   return (
     <ListRow

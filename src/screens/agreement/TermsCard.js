@@ -12,9 +12,14 @@ const strings = agreementStrings.terms;
 
 export const TermsCard = observer(function TermsCard({agreement}) {
   const {users} = useStores();
-  const {instalmentCount, instalmentPesewas, totalPayablePesewas} = calculatePricing(agreement);
+  const {instalmentCount, instalmentPesewas, totalPayablePesewas} =
+    calculatePricing(agreement);
   const {frequency, guarantorPhone, openingPaidPesewas} = agreement;
-  const plan = strings.instalmentPlan(instalmentCount, frequency, formatMoney(instalmentPesewas));
+  const plan = strings.instalmentPlan(
+    instalmentCount,
+    frequency,
+    formatMoney(instalmentPesewas),
+  );
 
   return (
     <Card>
@@ -25,8 +30,14 @@ export const TermsCard = observer(function TermsCard({agreement}) {
           [strings.markup, `${formatPercent(agreement.markupBasisPoints)}%`],
           [strings.totalPayable, formatMoney(totalPayablePesewas)],
           [strings.instalments, instalmentCount > 0 && plan],
-          [strings.firstDueDate, instalmentCount > 0 && formatDate(agreement.firstDueDate)],
-          [strings.openingPaid, openingPaidPesewas && formatMoney(openingPaidPesewas)],
+          [
+            strings.firstDueDate,
+            instalmentCount > 0 && formatDate(agreement.firstDueDate),
+          ],
+          [
+            strings.openingPaid,
+            openingPaidPesewas && formatMoney(openingPaidPesewas),
+          ],
         ]}
       />
       <Divider />
@@ -34,7 +45,10 @@ export const TermsCard = observer(function TermsCard({agreement}) {
         entries={[
           [strings.serialNumber, agreement.serialNumber],
           [strings.guarantor, agreement.guarantorName],
-          [strings.guarantorPhone, guarantorPhone && formatPhone(guarantorPhone)],
+          [
+            strings.guarantorPhone,
+            guarantorPhone && formatPhone(guarantorPhone),
+          ],
           [strings.soldBy, users.getName(agreement.agentId)],
           [strings.collector, users.getName(agreement.collectorId)],
           [strings.courtOrder, agreement.courtOrderReference],

@@ -15,7 +15,8 @@ function getReasonBadge({reason, date, daysLate, isDelinquent}, today) {
   }
   const shortDate = formatShortDate(date);
   if (reason === 'promised') {
-    const label = date === today ? strings.promisedToday : strings.promisedOn(shortDate);
+    const label =
+      date === today ? strings.promisedToday : strings.promisedOn(shortDate);
     return {label, tone: 'indigo', icon: icons.promise};
   }
   const label = date === today ? strings.dueToday : strings.dueOn(shortDate);
@@ -24,7 +25,10 @@ function getReasonBadge({reason, date, daysLate, isDelinquent}, today) {
 
 function getOutcomeBadge({outcome, promiseDate}) {
   if (outcome === 'promised') {
-    return {label: strings.promisedOn(formatShortDate(promiseDate)), tone: 'indigo'};
+    return {
+      label: strings.promisedOn(formatShortDate(promiseDate)),
+      tone: 'indigo',
+    };
   }
   return outcome === 'paid'
     ? {label: strings.partPaid, tone: 'success'}
@@ -32,7 +36,12 @@ function getOutcomeBadge({outcome, promiseDate}) {
 }
 
 // The entry is spread into props, because the list builds new entry objects on every change.
-export const CollectRow = memo(function CollectRow({customer, today, onSelect, ...entry}) {
+export const CollectRow = memo(function CollectRow({
+  customer,
+  today,
+  onSelect,
+  ...entry
+}) {
   return (
     <ListRow
       title={customer.fullName}
@@ -40,7 +49,9 @@ export const CollectRow = memo(function CollectRow({customer, today, onSelect, .
       footer={
         <>
           <Badge {...getReasonBadge(entry, today)} />
-          {entry.outcome && entry.date === today && <Badge {...getOutcomeBadge(entry)} />}
+          {entry.outcome && entry.date === today && (
+            <Badge {...getOutcomeBadge(entry)} />
+          )}
         </>
       }
       value={<Amount pesewas={entry.amountPesewas} />}

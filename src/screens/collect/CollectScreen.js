@@ -15,7 +15,11 @@ import {collectStrings as strings} from '../../constants/strings/collect';
 import {filterCollectList, groupEntriesByDate} from '../../domain/collect';
 import {formatLongDate} from '../../domain/dates';
 import {formatMoney, sumAmounts} from '../../domain/money';
-import {getCustomerSearchText, normalizeSearchText, searchRecords} from '../../domain/search';
+import {
+  getCustomerSearchText,
+  normalizeSearchText,
+  searchRecords,
+} from '../../domain/search';
 import {useStores} from '../../hooks/useStores';
 import {SyncBanner} from '../shared';
 import {CollectRow} from './CollectRow';
@@ -32,12 +36,16 @@ function listFilterOptions(list) {
 
 function findEntries(entries, query, customers) {
   const entriesWithCustomers = entries
-    .map(entry => ({...entry, customer: customers.getById(entry.agreement.customerId)}))
+    .map(entry => ({
+      ...entry,
+      customer: customers.getById(entry.agreement.customerId),
+    }))
     .filter(entry => entry.customer);
   return searchRecords(
     entriesWithCustomers,
     query,
-    ({customer}) => `${getCustomerSearchText(customer)} ${normalizeSearchText(customer.addressText ?? '')}`,
+    ({customer}) =>
+      `${getCustomerSearchText(customer)} ${normalizeSearchText(customer.addressText ?? '')}`,
   );
 }
 
@@ -59,7 +67,11 @@ export const CollectScreen = observer(function CollectScreen() {
   const openVisit = useCallback(entry => setVisit({entry, isOpen: true}), []);
   const {today} = clock;
   const isSearching = query !== null;
-  const entries = findEntries(filterCollectList(list, filter), query ?? '', customers);
+  const entries = findEntries(
+    filterCollectList(list, filter),
+    query ?? '',
+    customers,
+  );
 
   function renderEmptyState() {
     if (!sync.hasRecords) {
@@ -68,8 +80,17 @@ export const CollectScreen = observer(function CollectScreen() {
     if (query) {
       return <NoResults query={query} onClear={() => setQuery('')} />;
     }
-    const actions = filter === 'all' ? [{label: strings.lookAhead, onPress: () => setFilter('week')}] : [];
-    return <EmptyState icon={icons.collect} actions={actions} {...strings.empty[filter]} />;
+    const actions =
+      filter === 'all'
+        ? [{label: strings.lookAhead, onPress: () => setFilter('week')}]
+        : [];
+    return (
+      <EmptyState
+        icon={icons.collect}
+        actions={actions}
+        {...strings.empty[filter]}
+      />
+    );
   }
 
   return (
@@ -87,23 +108,43 @@ export const CollectScreen = observer(function CollectScreen() {
       }
       banner={
         isSearching && (
-          <SearchField value={query} onChangeText={setQuery} placeholder={strings.searchPlaceholder} autoFocus />
+          <SearchField
+            value={query}
+            onChangeText={setQuery}
+            placeholder={strings.searchPlaceholder}
+            autoFocus
+          />
         )
       }>
       <CardList
-        {...(filter === 'week' ? {sections: buildDaySections(entries)} : {items: entries})}
-        renderItem={entry => <CollectRow {...entry} today={today} onSelect={openVisit} />}
+        {...(filter === 'week'
+          ? {sections: buildDaySections(entries)}
+          : {items: entries})}
+        renderItem={entry => (
+          <CollectRow {...entry} today={today} onSelect={openVisit} />
+        )}
         emptyState={renderEmptyState()}
         onRefresh={() => sync.syncNow()}
         header={
           <>
             <SyncBanner />
-            {list.customerCount > 0 && !isSearching && <ProgressCard list={list} />}
-            <ChipGroup options={listFilterOptions(list)} value={filter} onChange={setFilter} />
+            {list.customerCount > 0 && !isSearching && (
+              <ProgressCard list={list} />
+            )}
+            <ChipGroup
+              options={listFilterOptions(list)}
+              value={filter}
+              onChange={setFilter}
+            />
           </>
         }
       />
-      {visit && <VisitSheet {...visit} onClose={() => setVisit({...visit, isOpen: false})} />}
+      {visit && (
+        <VisitSheet
+          {...visit}
+          onClose={() => setVisit({...visit, isOpen: false})}
+        />
+      )}
     </Screen>
   );
 });

@@ -11,7 +11,10 @@ import {useStores} from '../../hooks/useStores';
 
 const OUTCOME_ICONS = {not_at_home: icons.home, refused: icons.voided};
 
-export function VisitSheet({entry: {agreement, customer, amountPesewas}, ...sheetProps}) {
+export function VisitSheet({
+  entry: {agreement, customer, amountPesewas},
+  ...sheetProps
+}) {
   const navigation = useNavigation();
   const {interactions} = useStores();
   const {createUuid} = useServices();
@@ -19,7 +22,13 @@ export function VisitSheet({entry: {agreement, customer, amountPesewas}, ...shee
   const subject = {customerId: customer.id, agreementId: agreement.id};
 
   async function recordOutcome(outcome, label) {
-    await interactions.create({id: createUuid(), kind: 'visit', text: '', outcome, ...subject});
+    await interactions.create({
+      id: createUuid(),
+      kind: 'visit',
+      text: '',
+      outcome,
+      ...subject,
+    });
     showToast(strings.outcomeSaved(customer.fullName, label));
   }
 
@@ -27,12 +36,20 @@ export function VisitSheet({entry: {agreement, customer, amountPesewas}, ...shee
     {
       label: strings.logPayment(formatMoney(amountPesewas)),
       icon: icons.payment,
-      onPress: () => navigation.navigate(routes.LogPayment, {agreementId: agreement.id, amountPesewas}),
+      onPress: () =>
+        navigation.navigate(routes.LogPayment, {
+          agreementId: agreement.id,
+          amountPesewas,
+        }),
     },
     {
       label: strings.promised,
       icon: icons.promise,
-      onPress: () => navigation.navigate(routes.InteractionForm, {...subject, kind: 'promise'}),
+      onPress: () =>
+        navigation.navigate(routes.InteractionForm, {
+          ...subject,
+          kind: 'promise',
+        }),
     },
     ...Object.entries(interactionStrings.outcomes).map(([outcome, label]) => ({
       label,
@@ -42,7 +59,8 @@ export function VisitSheet({entry: {agreement, customer, amountPesewas}, ...shee
     {
       label: agreementStrings.viewCustomer,
       icon: icons.user,
-      onPress: () => navigation.navigate(routes.Customer, {customerId: customer.id}),
+      onPress: () =>
+        navigation.navigate(routes.Customer, {customerId: customer.id}),
     },
   ];
 
@@ -50,7 +68,9 @@ export function VisitSheet({entry: {agreement, customer, amountPesewas}, ...shee
     <ActionSheet
       {...sheetProps}
       title={customer.fullName}
-      message={[agreement.productName, customer.addressText].filter(Boolean).join(' · ')}
+      message={[agreement.productName, customer.addressText]
+        .filter(Boolean)
+        .join(' · ')}
       actions={actions}
     />
   );

@@ -10,13 +10,21 @@ function listCustomerIdsPaidSince(promises, agreements) {
     .filter(({customerId, createdAt}) =>
       agreements
         .listByCustomer(customerId)
-        .some(({lastPaymentDate}) => lastPaymentDate >= getBusinessDate(createdAt)),
+        .some(
+          ({lastPaymentDate}) => lastPaymentDate >= getBusinessDate(createdAt),
+        ),
     )
     .map(promise => promise.customerId);
   return [...new Set(customerIds)];
 }
 
-function deriveCollectList({session, agreements, interactions, payments, clock: {today}}) {
+function deriveCollectList({
+  session,
+  agreements,
+  interactions,
+  payments,
+  clock: {today},
+}) {
   const ownAgreements = agreements.listByCollector(session.user?.id);
   const ownCustomerIds = new Set(ownAgreements.map(item => item.customerId));
   const isOwn = interaction => ownCustomerIds.has(interaction.customerId);
@@ -26,7 +34,10 @@ function deriveCollectList({session, agreements, interactions, payments, clock: 
   const historyCustomerIds = listCustomerIdsPaidSince(promises, agreements);
   const list = buildCollectList({
     agreements: ownAgreements,
-    interactions: [...promises, ...interactions.today.filter(item => item.outcome && isOwn(item))],
+    interactions: [
+      ...promises,
+      ...interactions.today.filter(item => item.outcome && isOwn(item)),
+    ],
     payments: historyCustomerIds.flatMap(id => payments.listByCustomer(id)),
     today,
   });
@@ -36,7 +47,10 @@ function deriveCollectList({session, agreements, interactions, payments, clock: 
 /** The signed-in user's result of buildCollectList. The calling component must be an observer. */
 export function useCollectList() {
   const root = useStores();
-  const list = useMemo(() => computed(() => deriveCollectList(root)), [root]).get();
+  const list = useMemo(
+    () => computed(() => deriveCollectList(root)),
+    [root],
+  ).get();
 
   useEffect(() => {
     list.historyCustomerIds

@@ -1,8 +1,8 @@
 import {observer} from 'mobx-react-lite';
-import {Button, Notice, Screen, TextField} from '../../components';
+import {Screen, TextField} from '../../components';
 import {customerFormStrings as strings} from '../../constants/strings/customers';
 import {useStores} from '../../hooks/useStores';
-import {DiscardGuard} from '../shared';
+import {DiscardGuard, FormFooter} from '../shared';
 import {RejectionNotice} from '../shared/RejectionNotice';
 import {DuplicateNotice} from './DuplicateNotice';
 import {LocationField} from './LocationField';
@@ -27,12 +27,7 @@ export const CustomerFormScreen = observer(function CustomerFormScreen({
     <Screen
       title={isNew ? strings.createTitle : strings.editTitle}
       onBack={navigation.goBack}
-      footer={
-        <>
-          <Notice tone="danger" message={form.errorMessage} />
-          <Button label={strings.save} isLoading={form.isSaving} onPress={form.submit} />
-        </>
-      }>
+      footer={<FormFooter form={form} label={strings.save} />}>
       <RejectionNotice recordId={id} />
       <PhotoField form={form} savedUri={customer && photos.getUri(customer)} />
       <TextField

@@ -31,7 +31,9 @@ export const CustomerList = observer(function CustomerList({
     <CardList
       key={`${filter}:${deferredQuery}`}
       items={customers.search(deferredQuery, filter)}
-      renderItem={customer => <CustomerRow customer={customer} onSelect={onSelect} />}
+      renderItem={customer => (
+        <CustomerRow customer={customer} onSelect={onSelect} />
+      )}
       emptyState={renderEmptyState()}
       onRefresh={() => sync.syncNow()}
     />

@@ -20,6 +20,11 @@ export function CustomerPhoto({name, uri}) {
   return name.trim() ? (
     <Avatar name={name} size={PHOTO_SIZE} tone="info" />
   ) : (
-    <IconTile icon={icons.user} tone="info" size={PHOTO_SIZE} style={tw`rounded-full`} />
+    <IconTile
+      icon={icons.user}
+      tone="info"
+      size={PHOTO_SIZE}
+      style={tw`rounded-full`}
+    />
   );
 }

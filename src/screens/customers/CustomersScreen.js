@@ -36,7 +36,13 @@ export function CustomersScreen({navigation}) {
     <Screen
       title={strings.listTitle}
       isScrollable={false}
-      headerRight={<IconButton icon={icons.addUser} variant="tinted" {...newCustomerAction} />}
+      headerRight={
+        <IconButton
+          icon={icons.addUser}
+          variant="tinted"
+          {...newCustomerAction}
+        />
+      }
       banner={
         <>
           <SyncBanner />

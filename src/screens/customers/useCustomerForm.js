@@ -18,9 +18,10 @@ function getDefaultValues(customer) {
 
 // Compares with the values that the form opened with, so that an edit synced meanwhile is not undone.
 function getChangedFields(values, initialValues) {
-  const changedValues = TEXT_FIELDS.map(name => [name, values[name] ?? '']).filter(
-    ([name, text]) => text !== initialValues[name],
-  );
+  const changedValues = TEXT_FIELDS.map(name => [
+    name,
+    values[name] ?? '',
+  ]).filter(([name, text]) => text !== initialValues[name]);
   return {...Object.fromEntries(changedValues), ...values.position};
 }
 
@@ -38,7 +39,11 @@ export function useCustomerForm({customerId, isForSale}) {
 
   function continueWithCustomer(customer) {
     if (isForSale) {
-      navigation.popTo(routes.NewSale, {customerId: customer.id}, {merge: true});
+      navigation.popTo(
+        routes.NewSale,
+        {customerId: customer.id},
+        {merge: true},
+      );
     } else {
       navigation.replace(routes.Customer, {customerId: customer.id});
     }
@@ -46,7 +51,9 @@ export function useCustomerForm({customerId, isForSale}) {
 
   async function attachPhoto(photoUri) {
     if (photoUri) {
-      await photos.attach(id, photoUri).catch(() => showToast(strings.photo.notSaved, 'danger'));
+      await photos
+        .attach(id, photoUri)
+        .catch(() => showToast(strings.photo.notSaved, 'danger'));
     }
   }
 

@@ -3,7 +3,6 @@ import {useWatch} from 'react-hook-form';
 import {
   AmountField,
   Avatar,
-  Button,
   Card,
   ChoiceField,
   Columns,
@@ -24,7 +23,7 @@ import {useAppForm} from '../../hooks/useAppForm';
 import {useOutboxCorrection} from '../../hooks/useOutboxCorrection';
 import {useRecordId} from '../../hooks/useRecordId';
 import {useStores} from '../../hooks/useStores';
-import {DateField, DiscardGuard} from '../shared';
+import {DateField, DiscardGuard, FormFooter} from '../shared';
 import {createOptions} from '../shared/options';
 import {RejectionNotice} from '../shared/RejectionNotice';
 import {KIND_ICONS} from './kindIcons';
@@ -37,7 +36,9 @@ function getDefaultValues(draft, openAgreements, today) {
     agreementId: draft.agreementId ?? openAgreements[0]?.id ?? '',
     text: draft.text ?? '',
     promiseDate: draft.promiseDate ?? addDaysToDate(today, 1),
-    promisePesewas: draft.promisePesewas ? formatAmount(draft.promisePesewas) : '',
+    promisePesewas: draft.promisePesewas
+      ? formatAmount(draft.promisePesewas)
+      : '',
   };
 }
 
@@ -45,22 +46,37 @@ function PromiseFields({form, today}) {
   return (
     <>
       <Columns>
-        <DateField form={form} name="promiseDate" label={strings.promiseDate} minimumDate={today} />
-        <AmountField form={form} name="promisePesewas" label={strings.promiseAmount} nextField="text" />
+        <DateField
+          form={form}
+          name="promiseDate"
+          label={strings.promiseDate}
+          minimumDate={today}
+        />
+        <AmountField
+          form={form}
+          name="promisePesewas"
+          label={strings.promiseAmount}
+          nextField="text"
+        />
       </Columns>
       <Notice message={strings.promiseHint} />
     </>
   );
 }
 
-export const InteractionFormScreen = observer(function InteractionFormScreen({navigation, route}) {
+export const InteractionFormScreen = observer(function InteractionFormScreen({
+  navigation,
+  route,
+}) {
   const {customers, agreements, interactions, clock} = useStores();
   const correction = useOutboxCorrection();
   const id = useRecordId();
   const draft = correction.item?.payload ?? route.params;
   const {customerId} = draft;
   const customer = customers.getById(customerId);
-  const openAgreements = agreements.listByCustomer(customerId).filter(isAgreementOpen);
+  const openAgreements = agreements
+    .listByCustomer(customerId)
+    .filter(isAgreementOpen);
 
   async function saveInteraction(values) {
     await interactions.create({id, customerId, ...values});
@@ -74,21 +90,18 @@ export const InteractionFormScreen = observer(function InteractionFormScreen({na
     defaultValues: getDefaultValues(draft, openAgreements, clock.today),
     onSubmit: correction.item ? correction.resend : saveInteraction,
   });
-  const isPromise = useWatch({control: form.control, name: 'kind'}) === 'promise';
+  const isPromise =
+    useWatch({control: form.control, name: 'kind'}) === 'promise';
 
   return (
     <Screen
       title={isPromise ? strings.promiseFormTitle : strings.title}
       onBack={navigation.goBack}
       footer={
-        <>
-          <Notice tone="danger" message={form.errorMessage} />
-          <Button
-            label={isPromise ? strings.savePromise : strings.save}
-            isLoading={form.isSaving}
-            onPress={form.submit}
-          />
-        </>
+        <FormFooter
+          form={form}
+          label={isPromise ? strings.savePromise : strings.save}
+        />
       }>
       <RejectionNotice recordId={correction.item?.recordId} />
       {customer && (
@@ -100,17 +113,30 @@ export const InteractionFormScreen = observer(function InteractionFormScreen({na
           />
         </Card>
       )}
-      <ChoiceField form={form} name="kind" label={strings.kind} options={KIND_OPTIONS} />
+      <ChoiceField
+        form={form}
+        name="kind"
+        label={strings.kind}
+        options={KIND_OPTIONS}
+      />
       {openAgreements.length > 1 && (
         <SelectField
           form={form}
           name="agreementId"
           label={strings.agreement}
-          options={openAgreements.map(item => ({value: item.id, label: item.productName}))}
+          options={openAgreements.map(item => ({
+            value: item.id,
+            label: item.productName,
+          }))}
         />
       )}
       {isPromise && <PromiseFields form={form} today={clock.today} />}
-      <TextField form={form} name="text" label={isPromise ? strings.optionalText : strings.text} isMultiline />
+      <TextField
+        form={form}
+        name="text"
+        label={isPromise ? strings.optionalText : strings.text}
+        isMultiline
+      />
       <DiscardGuard form={form} />
     </Screen>
   );

@@ -1,10 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {Amount, Badge, IconTile, ListRow} from '../../components';
+import {Amount, IconTile, ListRow} from '../../components';
 import {routes} from '../../constants/routes';
 import {paymentStrings} from '../../constants/strings/payments';
 import {formatTime} from '../../domain/dates';
 import {useStores} from '../../hooks/useStores';
+import {PendingBadge} from '../shared';
 import {METHOD_TILES} from '../payment/methods';
 
 export const CollectionRow = observer(function CollectionRow({payment}) {
@@ -18,8 +19,10 @@ export const CollectionRow = observer(function CollectionRow({payment}) {
       title={customer?.fullName}
       subtitle={`${paymentStrings.methods[method]} · ${formatTime(payment.recordedAt)}`}
       value={<Amount pesewas={payment.amountPesewas} />}
-      caption={payment.isPending && <Badge label={paymentStrings.notSynced} tone="warning" />}
-      onPress={() => navigation.navigate(routes.Receipt, {customerId, paymentId: id})}
+      caption={payment.isPending && <PendingBadge />}
+      onPress={() =>
+        navigation.navigate(routes.Receipt, {customerId, paymentId: id})
+      }
     />
   );
 });

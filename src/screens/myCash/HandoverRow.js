@@ -1,17 +1,28 @@
 import {memo} from 'react';
 import {Amount, Badge, icons, IconTile, ListRow} from '../../components';
 import {myCashStrings as strings} from '../../constants/strings/myCash';
-import {paymentStrings} from '../../constants/strings/payments';
+import {syncStrings} from '../../constants/strings/sync';
 import {formatDate, getBusinessDate} from '../../domain/dates';
 import {formatAmount} from '../../domain/money';
 
-function getStatusBadge({confirmedAt, countedPesewas, declaredPesewas, isPending}) {
+function getStatusBadge({
+  confirmedAt,
+  countedPesewas,
+  declaredPesewas,
+  isPending,
+}) {
   if (!confirmedAt) {
-    return {label: isPending ? paymentStrings.notSynced : strings.waiting, tone: 'warning'};
+    return {
+      label: isPending ? syncStrings.notSynced : strings.waiting,
+      tone: 'warning',
+    };
   }
   const differencePesewas = countedPesewas - declaredPesewas;
   if (differencePesewas < 0) {
-    return {label: strings.short(formatAmount(-differencePesewas)), tone: 'danger'};
+    return {
+      label: strings.short(formatAmount(-differencePesewas)),
+      tone: 'danger',
+    };
   }
   return differencePesewas > 0
     ? {label: strings.over(formatAmount(differencePesewas)), tone: 'info'}

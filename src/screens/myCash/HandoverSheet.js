@@ -1,5 +1,11 @@
 import {useWatch} from 'react-hook-form';
-import {AmountField, ConfirmSheet, Notice, showToast, TextField} from '../../components';
+import {
+  AmountField,
+  ConfirmSheet,
+  Notice,
+  showToast,
+  TextField,
+} from '../../components';
 import {myCashStrings as strings} from '../../constants/strings/myCash';
 import {formatAmount, formatMoney, parseAmount} from '../../domain/money';
 import {handoverSchema} from '../../domain/schemas/handover';
@@ -14,7 +20,8 @@ export function HandoverSheet({undeclaredPesewas, onClose}) {
   const form = useAppForm({
     schema: handoverSchema,
     defaultValues: {
-      declaredPesewas: undeclaredPesewas > 0 ? formatAmount(undeclaredPesewas) : '',
+      declaredPesewas:
+        undeclaredPesewas > 0 ? formatAmount(undeclaredPesewas) : '',
       note: '',
     },
     onSubmit: async values => {
@@ -35,9 +42,17 @@ export function HandoverSheet({undeclaredPesewas, onClose}) {
       isLoading={form.isSaving}
       errorMessage={form.errorMessage}
       onConfirm={form.submit}>
-      <AmountField form={form} name="declaredPesewas" label={strings.amount} nextField="note" />
+      <AmountField
+        form={form}
+        name="declaredPesewas"
+        label={strings.amount}
+        nextField="note"
+      />
       {parseAmount(amountText) > undeclaredPesewas && !form.isSaving && (
-        <Notice tone="warning" message={strings.aboveCashInHand(formatMoney(undeclaredPesewas))} />
+        <Notice
+          tone="warning"
+          message={strings.aboveCashInHand(formatMoney(undeclaredPesewas))}
+        />
       )}
       <TextField form={form} name="note" label={strings.note} />
     </ConfirmSheet>

@@ -51,8 +51,14 @@ export const MyCashScreen = observer(function MyCashScreen({navigation}) {
   const {heldPesewas, declaredPesewas} = cash;
   const listProps =
     tab === 'handovers'
-      ? {items: cash.ownHandovers, renderItem: item => <HandoverRow handover={item} />}
-      : {items: payments.ownToday, renderItem: item => <CollectionRow payment={item} />};
+      ? {
+          items: cash.ownHandovers,
+          renderItem: item => <HandoverRow handover={item} />,
+        }
+      : {
+          items: payments.ownToday,
+          renderItem: item => <CollectionRow payment={item} />,
+        };
 
   return (
     <Screen
@@ -64,7 +70,11 @@ export const MyCashScreen = observer(function MyCashScreen({navigation}) {
         {...listProps}
         onRefresh={() => sync.syncNow()}
         emptyState={
-          sync.hasRecords ? <EmptyState icon={icons.cash} {...strings.empty[tab]} /> : <ListSkeleton rowCount={3} />
+          sync.hasRecords ? (
+            <EmptyState icon={icons.cash} {...strings.empty[tab]} />
+          ) : (
+            <ListSkeleton rowCount={3} />
+          )
         }
         header={
           <>
@@ -72,7 +82,11 @@ export const MyCashScreen = observer(function MyCashScreen({navigation}) {
             <AmountCard
               label={strings.cashInHand}
               pesewas={heldPesewas}
-              tags={[declaredPesewas > 0 ? strings.awaiting(formatAmount(declaredPesewas)) : strings.withoutMomo]}
+              tags={[
+                declaredPesewas > 0
+                  ? strings.awaiting(formatAmount(declaredPesewas))
+                  : strings.withoutMomo,
+              ]}
             />
             <TodayTotals totals={payments.todayTotals} />
             <SegmentedControl options={TABS} value={tab} onChange={setTab} />
@@ -80,7 +94,10 @@ export const MyCashScreen = observer(function MyCashScreen({navigation}) {
         }
       />
       {sheet.isOpen && (
-        <HandoverSheet undeclaredPesewas={Math.max(heldPesewas - declaredPesewas, 0)} onClose={sheet.close} />
+        <HandoverSheet
+          undeclaredPesewas={Math.max(heldPesewas - declaredPesewas, 0)}
+          onClose={sheet.close}
+        />
       )}
     </Screen>
   );

@@ -21,7 +21,13 @@ export function AllocationPreview({agreement, amountPesewas, today}) {
       {paidInstalments.length > 0 && (
         <DetailRow
           label={describeRange(paidInstalments)}
-          value={<Badge label={strings.paidInFull} tone="success" icon={icons.success} />}
+          value={
+            <Badge
+              label={strings.paidInFull}
+              tone="success"
+              icon={icons.success}
+            />
+          }
         />
       )}
       {partPaid && (
@@ -39,7 +45,10 @@ export function AllocationPreview({agreement, amountPesewas, today}) {
         />
       )}
       <Divider />
-      <DetailRow label={strings.balanceAfter} value={formatMoney(getBalance(agreement) - amountPesewas)} />
+      <DetailRow
+        label={strings.balanceAfter}
+        value={formatMoney(getBalance(agreement) - amountPesewas)}
+      />
     </Card>
   );
 }

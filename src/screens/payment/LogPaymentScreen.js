@@ -11,16 +11,25 @@ import {PaymentForm} from './PaymentForm';
 
 // A customer's only open agreement is chosen once, so that a sync cannot move a typed amount to another.
 function selectCustomer(agreements, customerId) {
-  const openAgreements = agreements.listByCustomer(customerId).filter(isAgreementOpen);
-  return openAgreements.length === 1 ? {agreementId: openAgreements[0].id} : {customerId};
+  const openAgreements = agreements
+    .listByCustomer(customerId)
+    .filter(isAgreementOpen);
+  return openAgreements.length === 1
+    ? {agreementId: openAgreements[0].id}
+    : {customerId};
 }
 
-export const LogPaymentScreen = observer(function LogPaymentScreen({route: {params = {}}}) {
+export const LogPaymentScreen = observer(function LogPaymentScreen({
+  route: {params = {}},
+}) {
   const {agreements, customers, clock} = useStores();
   const correction = useOutboxCorrection();
   const [{agreementId, customerId}, setSelection] = useState(() => {
-    const initialId = correction.item?.payload.agreementId ?? params.agreementId;
-    return initialId ? {agreementId: initialId} : selectCustomer(agreements, params.customerId);
+    const initialId =
+      correction.item?.payload.agreementId ?? params.agreementId;
+    return initialId
+      ? {agreementId: initialId}
+      : selectCustomer(agreements, params.customerId);
   });
   const handleCustomerSelect = useCallback(
     customer => setSelection(selectCustomer(agreements, customer.id)),
@@ -28,7 +37,9 @@ export const LogPaymentScreen = observer(function LogPaymentScreen({route: {para
   );
 
   if (customerId) {
-    const openAgreements = agreements.listByCustomer(customerId).filter(isAgreementOpen);
+    const openAgreements = agreements
+      .listByCustomer(customerId)
+      .filter(isAgreementOpen);
     return (
       <AgreementPicker
         customerId={customerId}

@@ -16,7 +16,10 @@ function NothingOwed({customerId}) {
       title={strings.nothingOwedTitle}
       message={strings.nothingOwedMessage}
       actions={[
-        {label: customerStrings.newSale, onPress: () => navigation.replace(routes.NewSale, {customerId})},
+        {
+          label: customerStrings.newSale,
+          onPress: () => navigation.replace(routes.NewSale, {customerId}),
+        },
       ]}
     />
   );
@@ -61,7 +64,11 @@ export function AgreementPicker({customerId, agreements, onSelect}) {
         <Text variant="section">{strings.whichAgreement}</Text>
       )}
       {agreements.map(agreement => (
-        <AgreementCard key={agreement.id} agreement={agreement} onPress={() => onSelect(agreement)} />
+        <AgreementCard
+          key={agreement.id}
+          agreement={agreement}
+          onPress={() => onSelect(agreement)}
+        />
       ))}
     </Screen>
   );

@@ -27,24 +27,39 @@ import {usePaymentForm} from './usePaymentForm';
 function listSuggestions(summary) {
   const {amountDuePesewas, balancePesewas} = summary;
   const expectedPesewas = getExpectedAmount(summary);
-  const describeExpected = amountDuePesewas > 0 ? strings.suggestDue : strings.suggestNext;
+  const describeExpected =
+    amountDuePesewas > 0 ? strings.suggestDue : strings.suggestNext;
   return [
     expectedPesewas < balancePesewas && {
       label: describeExpected(formatAmount(expectedPesewas)),
       pesewas: expectedPesewas,
     },
-    {label: strings.suggestBalance(formatAmount(balancePesewas)), pesewas: balancePesewas},
+    {
+      label: strings.suggestBalance(formatAmount(balancePesewas)),
+      pesewas: balancePesewas,
+    },
   ].filter(Boolean);
 }
 
-export const PaymentForm = observer(function PaymentForm({agreement, customer, initialPesewas, correction}) {
+export const PaymentForm = observer(function PaymentForm({
+  agreement,
+  customer,
+  initialPesewas,
+  correction,
+}) {
   const navigation = useNavigation();
   const {agreements, clock} = useStores();
   const summary = agreements.getSummary(agreement);
-  const {form, warning, dismissWarning} = usePaymentForm({agreement, summary, initialPesewas, correction});
+  const {form, warning, dismissWarning} = usePaymentForm({
+    agreement,
+    summary,
+    initialPesewas,
+    correction,
+  });
   const amountText = useWatch({control: form.control, name: 'amountPesewas'});
   const amountPesewas = parseAmount(amountText);
-  const isPayable = amountPesewas > 0 && amountPesewas <= summary.balancePesewas;
+  const isPayable =
+    amountPesewas > 0 && amountPesewas <= summary.balancePesewas;
 
   return (
     <Screen
@@ -54,7 +69,11 @@ export const PaymentForm = observer(function PaymentForm({agreement, customer, i
         <>
           <Notice tone="danger" message={form.errorMessage} />
           <Button
-            label={isPayable ? strings.confirmAmount(formatMoney(amountPesewas)) : strings.confirm}
+            label={
+              isPayable
+                ? strings.confirmAmount(formatMoney(amountPesewas))
+                : strings.confirm
+            }
             isDisabled={!isPayable}
             isLoading={form.isSaving}
             onPress={form.submit}
@@ -78,8 +97,19 @@ export const PaymentForm = observer(function PaymentForm({agreement, customer, i
         suggestions={listSuggestions(summary)}
         autoFocus={!initialPesewas}
       />
-      {isPayable && <AllocationPreview agreement={agreement} amountPesewas={amountPesewas} today={clock.today} />}
-      <ChoiceField form={form} name="method" label={strings.method} options={METHOD_OPTIONS} />
+      {isPayable && (
+        <AllocationPreview
+          agreement={agreement}
+          amountPesewas={amountPesewas}
+          today={clock.today}
+        />
+      )}
+      <ChoiceField
+        form={form}
+        name="method"
+        label={strings.method}
+        options={METHOD_OPTIONS}
+      />
       <TextField
         form={form}
         name="reference"

@@ -6,6 +6,7 @@ import {paymentStrings as strings} from '../../constants/strings/payments';
 import {formatDate, formatTime} from '../../domain/dates';
 import {getPaymentDate} from '../../domain/payments';
 import {useStores} from '../../hooks/useStores';
+import {PendingBadge} from '../shared';
 import {METHOD_TILES} from './methods';
 
 function describePayment(payment, agentName) {
@@ -22,12 +23,16 @@ function describePayment(payment, agentName) {
       subtitle: strings.openingAmount,
     };
   }
-  const parts = [payment.kind === 'deposit' && strings.deposit, strings.methods[payment.method], agentName];
+  const parts = [
+    payment.kind === 'deposit' && strings.deposit,
+    strings.methods[payment.method],
+    agentName,
+  ];
   return {
     leading: <IconTile {...METHOD_TILES[payment.method]} />,
     subtitle: parts.filter(Boolean).join(' · '),
     caption: payment.isPending ? (
-      <Badge label={strings.notSynced} tone="warning" />
+      <PendingBadge />
     ) : (
       formatTime(payment.recordedAt)
     ),
@@ -39,15 +44,27 @@ export const PaymentRow = observer(function PaymentRow({payment, goods}) {
   const navigation = useNavigation();
   const {users} = useStores();
   const {id, kind, customerId, agreementId} = payment;
-  const receiptParams = kind === 'deposit' ? {customerId, agreementId} : {customerId, paymentId: id};
+  const receiptParams =
+    kind === 'deposit'
+      ? {customerId, agreementId}
+      : {customerId, paymentId: id};
 
   return (
     <ListRow
       {...describePayment(payment, users.getName(payment.agentId))}
       title={formatDate(getPaymentDate(payment))}
       footer={goods && <Badge label={goods} />}
-      value={<Amount pesewas={payment.amountPesewas} isVoided={Boolean(payment.voidedAt)} />}
-      onPress={kind === 'opening' ? undefined : () => navigation.navigate(routes.Receipt, receiptParams)}
+      value={
+        <Amount
+          pesewas={payment.amountPesewas}
+          isVoided={Boolean(payment.voidedAt)}
+        />
+      }
+      onPress={
+        kind === 'opening'
+          ? undefined
+          : () => navigation.navigate(routes.Receipt, receiptParams)
+      }
     />
   );
 });

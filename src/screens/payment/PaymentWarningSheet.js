@@ -4,17 +4,30 @@ import {formatTime} from '../../domain/dates';
 import {formatMoney} from '../../domain/money';
 
 /** warning is the result of findPaymentWarning. */
-export function PaymentWarningSheet({warning, amountPesewas, customerName, ...sheetProps}) {
+export function PaymentWarningSheet({
+  warning,
+  amountPesewas,
+  customerName,
+  ...sheetProps
+}) {
   const amount = formatMoney(amountPesewas);
   const wording =
     warning.kind === 'repeat'
       ? {
           title: strings.repeatTitle,
-          message: strings.repeatMessage(customerName, amount, formatTime(warning.payment.recordedAt)),
+          message: strings.repeatMessage(
+            customerName,
+            amount,
+            formatTime(warning.payment.recordedAt),
+          ),
         }
       : {
           title: strings.largeTitle,
-          message: strings.largeMessage(customerName, amount, formatMoney(warning.expectedPesewas)),
+          message: strings.largeMessage(
+            customerName,
+            amount,
+            formatMoney(warning.expectedPesewas),
+          ),
         };
 
   return (

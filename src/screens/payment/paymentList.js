@@ -6,7 +6,10 @@ import {PaymentRow} from './PaymentRow';
 
 /** CardList props for the money received on agreements. history comes from useCustomerHistory. */
 export function getPaymentListProps(agreements, history) {
-  const items = history.status === 'ready' ? listMoneyReceived(agreements, history.payments) : [];
+  const items =
+    history.status === 'ready'
+      ? listMoneyReceived(agreements, history.payments)
+      : [];
   const getGoods = payment =>
     agreements.length > 1
       ? agreements.find(({id}) => id === payment.agreementId).productName
@@ -14,7 +17,9 @@ export function getPaymentListProps(agreements, history) {
 
   return {
     items,
-    renderItem: payment => <PaymentRow payment={payment} goods={getGoods(payment)} />,
+    renderItem: payment => (
+      <PaymentRow payment={payment} goods={getGoods(payment)} />
+    ),
     footer: (
       <HistoryStatus
         history={history}

@@ -12,13 +12,22 @@ import {useStores} from '../../hooks/useStores';
  * While warning is set, the next submit() records the payment without asking again.
  * correction comes from useOutboxCorrection.
  */
-export function usePaymentForm({agreement, summary, initialPesewas, correction}) {
+export function usePaymentForm({
+  agreement,
+  summary,
+  initialPesewas,
+  correction,
+}) {
   const navigation = useNavigation();
   const {payments, history, clock} = useStores();
   const id = useRecordId();
   const [warning, setWarning] = useState(null);
   const {customerId} = agreement;
-  const {amountPesewas = initialPesewas, method = 'cash', reference = ''} = correction.item?.payload ?? {};
+  const {
+    amountPesewas = initialPesewas,
+    method = 'cash',
+    reference = '',
+  } = correction.item?.payload ?? {};
 
   useEffect(() => {
     payments.preparePosition({shouldPrompt: true});
@@ -29,7 +38,9 @@ export function usePaymentForm({agreement, summary, initialPesewas, correction})
     return findPaymentWarning({
       amountPesewas: values.amountPesewas,
       summary,
-      customerPayments: payments.listByCustomer(customerId).filter(payment => payment.id !== id),
+      customerPayments: payments
+        .listByCustomer(customerId)
+        .filter(payment => payment.id !== id),
       today: clock.today,
     });
   }
@@ -39,7 +50,11 @@ export function usePaymentForm({agreement, summary, initialPesewas, correction})
     setWarning(newWarning);
     if (!newWarning) {
       await payments.record({id, agreementId: agreement.id, ...values});
-      navigation.replace(routes.Receipt, {customerId, paymentId: id, isNew: true});
+      navigation.replace(routes.Receipt, {
+        customerId,
+        paymentId: id,
+        isNew: true,
+      });
     }
   }
 

@@ -23,7 +23,9 @@ export function AgreementCards({agreements}) {
         <AgreementCard
           key={agreement.id}
           agreement={agreement}
-          onPress={() => navigation.navigate(routes.Agreement, {agreementId: agreement.id})}
+          onPress={() =>
+            navigation.navigate(routes.Agreement, {agreementId: agreement.id})
+          }
         />
       ))}
       {agreements.length > visibleCount && (

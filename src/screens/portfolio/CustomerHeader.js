@@ -22,7 +22,9 @@ export const CustomerHeader = observer(function CustomerHeader({customer}) {
     <Row>
       <CustomerPhoto name={fullName} uri={photos.getUri(customer)} />
       <View style={tw`flex-1`}>
-        <Text variant={fullName.length > LONG_NAME_LENGTH ? 'figure' : 'title'}>{fullName}</Text>
+        <Text variant={fullName.length > LONG_NAME_LENGTH ? 'figure' : 'title'}>
+          {fullName}
+        </Text>
         <Text variant="secondary">{formatPhone(phone)}</Text>
         {Boolean(addressText) && (
           <Text variant="secondary" numberOfLines={2}>

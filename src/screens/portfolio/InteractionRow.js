@@ -2,12 +2,12 @@ import {observer} from 'mobx-react-lite';
 import {View} from 'react-native';
 import {Badge, icons, IconTile, Row, Text} from '../../components';
 import {interactionStrings as strings} from '../../constants/strings/interactions';
-import {paymentStrings} from '../../constants/strings/payments';
 import {tw} from '../../constants/theme';
 import {formatDateTime, formatShortDate} from '../../domain/dates';
 import {formatMoney} from '../../domain/money';
 import {getPromiseStatus} from '../../domain/promises';
 import {useStores} from '../../hooks/useStores';
+import {PendingBadge} from '../shared';
 import {KIND_ICONS} from '../interaction/kindIcons';
 
 const PROMISE_BADGES = {
@@ -30,11 +30,19 @@ export const InteractionRow = observer(function InteractionRow({interaction}) {
   const {users, payments, clock} = useStores();
   const {kind, text, customerId, promiseDate, isPending} = interaction;
   const promiseStatus =
-    promiseDate && getPromiseStatus(interaction, payments.listByCustomer(customerId), clock.today);
+    promiseDate &&
+    getPromiseStatus(
+      interaction,
+      payments.listByCustomer(customerId),
+      clock.today,
+    );
 
   return (
     <Row style={tw`items-start px-4 py-3`}>
-      <IconTile icon={KIND_ICONS[kind]} tone={promiseDate ? 'indigo' : 'info'} />
+      <IconTile
+        icon={KIND_ICONS[kind]}
+        tone={promiseDate ? 'indigo' : 'info'}
+      />
       <View style={tw`flex-1 gap-0.5`}>
         <Text variant="rowTitle">{getTitle(interaction, clock.today)}</Text>
         {Boolean(text) && <Text>{text}</Text>}
@@ -44,9 +52,12 @@ export const InteractionRow = observer(function InteractionRow({interaction}) {
         {(promiseStatus || isPending) && (
           <Row gap={1} style={tw`mt-0.5`}>
             {promiseStatus && (
-              <Badge label={strings.promiseStatuses[promiseStatus]} {...PROMISE_BADGES[promiseStatus]} />
+              <Badge
+                label={strings.promiseStatuses[promiseStatus]}
+                {...PROMISE_BADGES[promiseStatus]}
+              />
             )}
-            {isPending && <Badge label={paymentStrings.notSynced} tone="warning" />}
+            {isPending && <PendingBadge />}
           </Row>
         )}
       </View>

@@ -18,8 +18,20 @@ export function PortfolioActions({customerId, hasBalance}) {
   return (
     <>
       <Columns>
-        {hasBalance && <Button {...saleAction} icon={icons.sale} variant="secondary" size="small" />}
-        <Button {...noteAction} icon={icons.note} variant="secondary" size="small" />
+        {hasBalance && (
+          <Button
+            {...saleAction}
+            icon={icons.sale}
+            variant="secondary"
+            size="small"
+          />
+        )}
+        <Button
+          {...noteAction}
+          icon={icons.note}
+          variant="secondary"
+          size="small"
+        />
       </Columns>
       <Button {...(hasBalance ? paymentAction : saleAction)} />
     </>

@@ -1,6 +1,12 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {CardList, IconButton, icons, Row, Screen, SegmentedControl} from '../../components';
+import {
+  CardList,
+  IconButton,
+  icons,
+  Screen,
+  SegmentedControl,
+} from '../../components';
 import {routes} from '../../constants/routes';
 import {customerStrings as strings} from '../../constants/strings/customers';
 import {sortAgreements} from '../../domain/agreements';
@@ -16,9 +22,9 @@ import {RejectionNotice} from '../shared/RejectionNotice';
 import {AgreementCards} from './AgreementCards';
 import {CustomerHeader} from './CustomerHeader';
 import {DetailsCard} from './DetailsCard';
+import {HistoryHeader} from './HistoryHeader';
 import {InteractionRow} from './InteractionRow';
 import {PortfolioActions} from './PortfolioActions';
-import {StatementButton} from './StatementButton';
 
 const TABS = createOptions(strings.tabs);
 
@@ -38,7 +44,10 @@ function getNoteListProps(history) {
   };
 }
 
-export const PortfolioScreen = observer(function PortfolioScreen({navigation, route}) {
+export const PortfolioScreen = observer(function PortfolioScreen({
+  navigation,
+  route,
+}) {
   const {customerId} = route.params;
   const root = useStores();
   const history = useCustomerHistory(customerId);
@@ -48,7 +57,10 @@ export const PortfolioScreen = observer(function PortfolioScreen({navigation, ro
   if (!customer) {
     return <MissingRecordScreen title={strings.title} />;
   }
-  const agreements = sortAgreements(root.agreements.listByCustomer(customerId), root.clock.today);
+  const agreements = sortAgreements(
+    root.agreements.listByCustomer(customerId),
+    root.clock.today,
+  );
   const getListProps = {
     payments: () => getPaymentListProps(agreements, history),
     notes: () => getNoteListProps(history),
@@ -61,28 +73,38 @@ export const PortfolioScreen = observer(function PortfolioScreen({navigation, ro
       onBack={navigation.goBack}
       isScrollable={false}
       headerRight={
-        <Row gap={0}>
-          {agreements.length > 0 && (
-            <StatementButton customer={customer} agreements={agreements} payments={history.payments} />
-          )}
-          <IconButton
-            icon={icons.edit}
-            label={strings.edit}
-            onPress={() => navigation.navigate(routes.CustomerForm, {customerId})}
-          />
-        </Row>
+        <IconButton
+          icon={icons.edit}
+          label={strings.edit}
+          onPress={() => navigation.navigate(routes.CustomerForm, {customerId})}
+        />
       }
-      footer={<PortfolioActions customerId={customerId} hasBalance={agreements.some(isAgreementOpen)} />}>
+      footer={
+        <PortfolioActions
+          customerId={customerId}
+          hasBalance={agreements.some(isAgreementOpen)}
+        />
+      }>
       <CardList
         {...getListProps()}
         onRefresh={() => root.sync.syncNow()}
         header={
           <>
             <SyncBanner />
-            <RejectionNotice recordId={customerId} formRoute={routes.CustomerForm} />
+            <RejectionNotice
+              recordId={customerId}
+              formRoute={routes.CustomerForm}
+            />
             <CustomerHeader customer={customer} />
             <AgreementCards agreements={agreements} />
             <SegmentedControl options={TABS} value={tab} onChange={setTab} />
+            {tab === 'payments' && agreements.length > 0 && (
+              <HistoryHeader
+                customer={customer}
+                agreements={agreements}
+                payments={history.payments}
+              />
+            )}
           </>
         }
       />

@@ -9,7 +9,13 @@ import {useRecordId} from '../../hooks/useRecordId';
 import {useStores} from '../../hooks/useStores';
 import {OnlineButton} from '../shared';
 
-function ReasonSheet({strings, receipt: {payment, customer}, sheet, isDestructive, onSubmit}) {
+function ReasonSheet({
+  strings,
+  receipt: {payment, customer},
+  sheet,
+  isDestructive,
+  onSubmit,
+}) {
   const form = useAppForm({
     schema: reasonSchema,
     defaultValues: {reason: ''},
@@ -25,14 +31,22 @@ function ReasonSheet({strings, receipt: {payment, customer}, sheet, isDestructiv
       isOpen={sheet.isOpen}
       onClose={sheet.close}
       title={strings.title}
-      message={strings.message(formatMoney(payment.amountPesewas), customer.fullName)}
+      message={strings.message(
+        formatMoney(payment.amountPesewas),
+        customer.fullName,
+      )}
       confirmLabel={strings.confirm}
       cancelLabel={strings.cancel}
       isDestructive={isDestructive}
       isLoading={form.isSaving}
       errorMessage={form.errorMessage}
       onConfirm={form.submit}>
-      <TextField form={form} name="reason" label={receiptStrings.reason} onSubmit={form.submit} />
+      <TextField
+        form={form}
+        name="reason"
+        label={receiptStrings.reason}
+        onSubmit={form.submit}
+      />
     </ConfirmSheet>
   );
 }
@@ -54,7 +68,9 @@ function VoidAction({receipt}) {
         receipt={receipt}
         sheet={sheet}
         isDestructive
-        onSubmit={reason => office.corrections.voidPayment(receipt.payment.id, reason)}
+        onSubmit={reason =>
+          office.corrections.voidPayment(receipt.payment.id, reason)
+        }
       />
     </>
   );
@@ -67,19 +83,29 @@ function ReportAction({receipt}) {
 
   return (
     <>
-      <Button label={receiptStrings.report.action} variant="link" size="small" onPress={sheet.open} />
+      <Button
+        label={receiptStrings.report.action}
+        variant="link"
+        size="small"
+        onPress={sheet.open}
+      />
       <ReasonSheet
         strings={receiptStrings.report}
         receipt={receipt}
         sheet={sheet}
-        onSubmit={reason => payments.requestVoid({id, paymentId: receipt.payment.id, reason})}
+        onSubmit={reason =>
+          payments.requestVoid({id, paymentId: receipt.payment.id, reason})
+        }
       />
     </>
   );
 }
 
 /** An Admin voids a payment; the worker who received it asks for that. A deposit ends with its agreement. */
-export const MistakeAction = observer(function MistakeAction({receipt, voidRequest}) {
+export const MistakeAction = observer(function MistakeAction({
+  receipt,
+  voidRequest,
+}) {
   const {session} = useStores();
   const {payment} = receipt;
 

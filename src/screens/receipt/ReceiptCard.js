@@ -1,7 +1,19 @@
 import {observer} from 'mobx-react-lite';
 import {View} from 'react-native';
-import {Card, DetailRow, Divider, IconButton, icons, Row, showToast, Text} from '../../components';
-import {paymentStrings, receiptStrings as strings} from '../../constants/strings/payments';
+import {
+  Card,
+  DetailRow,
+  Divider,
+  IconButton,
+  icons,
+  Row,
+  showToast,
+  Text,
+} from '../../components';
+import {
+  paymentStrings,
+  receiptStrings as strings,
+} from '../../constants/strings/payments';
 import {tw} from '../../constants/theme';
 import {formatDateTime, formatShortDate} from '../../domain/dates';
 import {formatCoordinates} from '../../domain/location';
@@ -27,7 +39,12 @@ function ReceiptNumber({receiptNo}) {
           <Text variant="secondary">{strings.number}</Text>
           <Text variant="section">{receiptNo}</Text>
         </View>
-        <IconButton icon={icons.copy} label={strings.copyNumber} variant="tinted" onPress={() => runAction(copyNumber)} />
+        <IconButton
+          icon={icons.copy}
+          label={strings.copyNumber}
+          variant="tinted"
+          onPress={() => runAction(copyNumber)}
+        />
       </Row>
       <Divider isDashed />
     </>
@@ -38,9 +55,15 @@ function NextDueRow({summary: {nextDue, arrearsPesewas}, today}) {
   const dueDate = formatShortDate(nextDue.date, today);
 
   return arrearsPesewas > 0 ? (
-    <DetailRow label={strings.overdue} value={strings.dueSince(formatMoney(arrearsPesewas), dueDate)} />
+    <DetailRow
+      label={strings.overdue}
+      value={strings.dueSince(formatMoney(arrearsPesewas), dueDate)}
+    />
   ) : (
-    <DetailRow label={strings.nextDue} value={strings.dueOn(formatMoney(nextDue.amountPesewas), dueDate)} />
+    <DetailRow
+      label={strings.nextDue}
+      value={strings.dueOn(formatMoney(nextDue.amountPesewas), dueDate)}
+    />
   );
 }
 
@@ -50,7 +73,9 @@ export const ReceiptCard = observer(function ReceiptCard({receipt}) {
 
   return (
     <Card style={tw`gap-2.5`}>
-      {Boolean(payment.receiptNo) && <ReceiptNumber receiptNo={payment.receiptNo} />}
+      {Boolean(payment.receiptNo) && (
+        <ReceiptNumber receiptNo={payment.receiptNo} />
+      )}
       <DetailList
         entries={[
           [strings.firm, firm.name],
@@ -66,8 +91,13 @@ export const ReceiptCard = observer(function ReceiptCard({receipt}) {
       {!payment.voidedAt && (
         <>
           <Divider isDashed />
-          <DetailRow label={strings.balance} value={formatMoney(summary.balancePesewas)} />
-          {summary.nextDue && <NextDueRow summary={summary} today={clock.today} />}
+          <DetailRow
+            label={strings.balance}
+            value={formatMoney(summary.balancePesewas)}
+          />
+          {summary.nextDue && (
+            <NextDueRow summary={summary} today={clock.today} />
+          )}
         </>
       )}
     </Card>

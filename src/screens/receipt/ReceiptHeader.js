@@ -19,7 +19,10 @@ function getStatusBadge(payment, voidRequest) {
 
 export function ReceiptHeader({payment, voidRequest, isNew}) {
   const isVoided = Boolean(payment.voidedAt);
-  const headings = payment.kind === 'deposit' ? strings.depositHeadings : strings.paymentHeadings;
+  const headings =
+    payment.kind === 'deposit'
+      ? strings.depositHeadings
+      : strings.paymentHeadings;
 
   return (
     <View style={tw.style('items-center gap-1 pb-1', isNew && 'pt-5')}>
@@ -28,7 +31,9 @@ export function ReceiptHeader({payment, voidRequest, isNew}) {
         {isVoided ? headings.voided : headings.recorded}
       </Text>
       <Amount pesewas={payment.amountPesewas} size="main" isVoided={isVoided} />
-      {!payment.isRejected && <Badge {...getStatusBadge(payment, voidRequest)} />}
+      {!payment.isRejected && (
+        <Badge {...getStatusBadge(payment, voidRequest)} />
+      )}
     </View>
   );
 }

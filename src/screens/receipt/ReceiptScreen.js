@@ -24,20 +24,29 @@ function SendButtons({receipt}) {
         label={strings.share}
         icon={icons.share}
         variant="secondary"
-        onPress={() => runAction(() => share.shareText({title: strings.title, message}))}
+        onPress={() =>
+          runAction(() => share.shareText({title: strings.title, message}))
+        }
       />
       <Button
         label={strings.sms}
         icon={icons.sms}
         variant="secondary"
-        onPress={() => runAction(() => links.openSmsComposer(receipt.customer.phone, message))}
+        onPress={() =>
+          runAction(() =>
+            links.openSmsComposer(receipt.customer.phone, message),
+          )
+        }
       />
     </Columns>
   );
 }
 
 /** The isNew parameter marks the receipt that follows saving, as opposed to one reopened from history. */
-export const ReceiptScreen = observer(function ReceiptScreen({navigation, route: {params}}) {
+export const ReceiptScreen = observer(function ReceiptScreen({
+  navigation,
+  route: {params},
+}) {
   const {payments} = useStores();
   const {receipt, isLoading} = useReceipt(params);
 
@@ -61,10 +70,16 @@ export const ReceiptScreen = observer(function ReceiptScreen({navigation, route:
       footer={
         <>
           <SendButtons receipt={receipt} />
-          {params.isNew && <Button label={strings.done} onPress={closeReceipt} />}
+          {params.isNew && (
+            <Button label={strings.done} onPress={closeReceipt} />
+          )}
         </>
       }>
-      <ReceiptHeader payment={payment} voidRequest={voidRequest} isNew={params.isNew} />
+      <ReceiptHeader
+        payment={payment}
+        voidRequest={voidRequest}
+        isNew={params.isNew}
+      />
       <RejectionNotice recordId={payment.id} formRoute={routes.LogPayment} />
       <ReceiptCard receipt={receipt} />
       <MistakeAction receipt={receipt} voidRequest={voidRequest} />

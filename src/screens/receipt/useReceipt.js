@@ -9,7 +9,9 @@ export function useReceipt({customerId, paymentId, agreementId}) {
   const history = useCustomerHistory(customerId);
   const customer = customers.getById(customerId);
   const storedPayment = paymentId && payments.getById(paymentId, customerId);
-  const agreement = agreements.getById(paymentId ? storedPayment?.agreementId : agreementId);
+  const agreement = agreements.getById(
+    paymentId ? storedPayment?.agreementId : agreementId,
+  );
   const isLoading = history.status === 'loading';
 
   if (isLoading || !customer || !agreement) {

@@ -1,12 +1,15 @@
 import {observer} from 'mobx-react-lite';
 import {useWatch} from 'react-hook-form';
-import {Button, Notice, Screen} from '../../components';
+import {Notice, Screen} from '../../components';
 import {saleStrings as strings} from '../../constants/strings/agreements';
 import {formatMoney} from '../../domain/money';
 import {useStores} from '../../hooks/useStores';
-import {DiscardGuard} from '../shared';
+import {DiscardGuard, FormFooter} from '../shared';
 import {RejectionNotice} from '../shared/RejectionNotice';
-import {ExistingAgreementFields, SerialAndGuarantorFields} from './OptionalFields';
+import {
+  ExistingAgreementFields,
+  SerialAndGuarantorFields,
+} from './OptionalFields';
 import {SaleParties} from './SaleParties';
 import {SchedulePreview} from './SchedulePreview';
 import {TermsFields} from './TermsFields';
@@ -24,12 +27,19 @@ const ArrearsNotice = observer(function ArrearsNotice({form}) {
   return (
     <Notice
       tone="warning"
-      message={strings.arrears(customer.fullName, formatMoney(summary.arrearsPesewas), summary.daysLate)}
+      message={strings.arrears(
+        customer.fullName,
+        formatMoney(summary.arrearsPesewas),
+        summary.daysLate,
+      )}
     />
   );
 });
 
-export const NewSaleScreen = observer(function NewSaleScreen({navigation, route}) {
+export const NewSaleScreen = observer(function NewSaleScreen({
+  navigation,
+  route,
+}) {
   const {session, clock} = useStores();
   const {form, id} = useSaleForm(route.params?.customerId);
 
@@ -37,16 +47,13 @@ export const NewSaleScreen = observer(function NewSaleScreen({navigation, route}
     <Screen
       title={strings.title}
       onBack={navigation.goBack}
-      footer={
-        <>
-          <Notice tone="danger" message={form.errorMessage} />
-          <Button label={strings.confirm} isLoading={form.isSaving} onPress={form.submit} />
-        </>
-      }>
+      footer={<FormFooter form={form} label={strings.confirm} />}>
       <RejectionNotice recordId={id} />
       <SaleParties form={form} />
       <ArrearsNotice form={form} />
-      {session.isAdmin && <ExistingAgreementFields form={form} today={clock.today} />}
+      {session.isAdmin && (
+        <ExistingAgreementFields form={form} today={clock.today} />
+      )}
       <TermsFields form={form} today={clock.today} />
       <SchedulePreview form={form} />
       <SerialAndGuarantorFields form={form} />

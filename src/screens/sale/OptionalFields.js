@@ -1,6 +1,13 @@
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
-import {AmountField, Button, Columns, icons, SwitchField, TextField} from '../../components';
+import {
+  AmountField,
+  Button,
+  Columns,
+  icons,
+  SwitchField,
+  TextField,
+} from '../../components';
 import {saleStrings as strings} from '../../constants/strings/agreements';
 import {DateField} from '../shared';
 
@@ -9,11 +16,26 @@ export function ExistingAgreementFields({form, today}) {
 
   return (
     <>
-      <SwitchField form={form} name="isExisting" label={strings.isExisting} hint={strings.isExistingHint} />
+      <SwitchField
+        form={form}
+        name="isExisting"
+        label={strings.isExisting}
+        hint={strings.isExistingHint}
+      />
       {isExisting && (
         <Columns>
-          <DateField form={form} name="saleDate" label={strings.saleDate} maximumDate={today} />
-          <AmountField form={form} name="openingPaidPesewas" label={strings.openingPaid} hint={strings.openingPaidHint} />
+          <DateField
+            form={form}
+            name="saleDate"
+            label={strings.saleDate}
+            maximumDate={today}
+          />
+          <AmountField
+            form={form}
+            name="openingPaidPesewas"
+            label={strings.openingPaid}
+            hint={strings.openingPaidHint}
+          />
         </Columns>
       )}
     </>
@@ -22,12 +44,20 @@ export function ExistingAgreementFields({form, today}) {
 
 export function SerialAndGuarantorFields({form}) {
   const [isExpanded, setIsExpanded] = useState(() =>
-    form.getValues(['serialNumber', 'guarantorName', 'guarantorPhone']).some(Boolean),
+    form
+      .getValues(['serialNumber', 'guarantorName', 'guarantorPhone'])
+      .some(Boolean),
   );
 
   if (!isExpanded) {
     return (
-      <Button label={strings.addExtras} icon={icons.add} variant="link" size="small" onPress={() => setIsExpanded(true)} />
+      <Button
+        label={strings.addExtras}
+        icon={icons.add}
+        variant="link"
+        size="small"
+        onPress={() => setIsExpanded(true)}
+      />
     );
   }
   return (
@@ -48,7 +78,12 @@ export function SerialAndGuarantorFields({form}) {
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <TextField form={form} name="guarantorPhone" label={strings.guarantorPhone} inputMode="tel" />
+      <TextField
+        form={form}
+        name="guarantorPhone"
+        label={strings.guarantorPhone}
+        inputMode="tel"
+      />
     </>
   );
 }

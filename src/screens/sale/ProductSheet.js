@@ -1,5 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import {Amount, EmptyState, icons, IconTile, SelectionSheet} from '../../components';
+import {
+  Amount,
+  EmptyState,
+  icons,
+  IconTile,
+  SelectionSheet,
+} from '../../components';
 import {routes} from '../../constants/routes';
 import {saleStrings as strings} from '../../constants/strings/agreements';
 import {searchByName} from '../../domain/search';
@@ -29,8 +35,16 @@ export function ProductSheet(sheetProps) {
         <EmptyState
           icon={icons.product}
           title={strings.noProductsTitle}
-          message={session.isAdmin ? strings.noProductsForAdmin : strings.noProductsForWorker}
-          actions={session.isAdmin ? [{label: strings.addProduct, onPress: openProductForm}] : []}
+          message={
+            session.isAdmin
+              ? strings.noProductsForAdmin
+              : strings.noProductsForWorker
+          }
+          actions={
+            session.isAdmin
+              ? [{label: strings.addProduct, onPress: openProductForm}]
+              : []
+          }
         />
       }
     />

@@ -1,7 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useController} from 'react-hook-form';
-import {Avatar, Button, Card, icons, IconTile, ListRow, Text} from '../../components';
+import {
+  Avatar,
+  Button,
+  Card,
+  icons,
+  IconTile,
+  ListRow,
+  Text,
+} from '../../components';
 import {routes} from '../../constants/routes';
 import {saleStrings as strings} from '../../constants/strings/agreements';
 import {customerStrings} from '../../constants/strings/customers';
@@ -45,7 +53,10 @@ function ChoiceRow({choice, prompt, icon, error, onPress}) {
 
 const CustomerChoice = observer(function CustomerChoice({form}) {
   const navigation = useNavigation();
-  const {field, fieldState} = useController({control: form.control, name: 'customerId'});
+  const {field, fieldState} = useController({
+    control: form.control,
+    name: 'customerId',
+  });
   const customer = useStores().customers.getById(field.value);
   const sheet = useDisclosure();
 
@@ -74,7 +85,12 @@ const CustomerChoice = observer(function CustomerChoice({form}) {
         onClose={sheet.close}
         onSelect={({id}) => field.onChange(id)}
         footer={
-          <Button label={customerStrings.newCustomer} icon={icons.addUser} variant="secondary" onPress={openCustomerForm} />
+          <Button
+            label={customerStrings.newCustomer}
+            icon={icons.addUser}
+            variant="secondary"
+            onPress={openCustomerForm}
+          />
         }
       />
     </>
@@ -82,14 +98,23 @@ const CustomerChoice = observer(function CustomerChoice({form}) {
 });
 
 const ProductChoice = observer(function ProductChoice({form}) {
-  const {field, fieldState} = useController({control: form.control, name: 'productId'});
+  const {field, fieldState} = useController({
+    control: form.control,
+    name: 'productId',
+  });
   const product = useStores().products.getById(field.value);
   const sheet = useDisclosure();
 
   function selectProduct({id, cashPricePesewas, defaultMarkupBasisPoints}) {
     field.onChange(id);
-    form.setValue('cashPricePesewas', formatAmount(cashPricePesewas), {shouldValidate: true});
-    form.setValue('markupBasisPoints', formatPercent(defaultMarkupBasisPoints), {shouldValidate: true});
+    form.setValue('cashPricePesewas', formatAmount(cashPricePesewas), {
+      shouldValidate: true,
+    });
+    form.setValue(
+      'markupBasisPoints',
+      formatPercent(defaultMarkupBasisPoints),
+      {shouldValidate: true},
+    );
   }
 
   return (
@@ -107,7 +132,11 @@ const ProductChoice = observer(function ProductChoice({form}) {
         error={fieldState.error}
         onPress={sheet.open}
       />
-      <ProductSheet isOpen={sheet.isOpen} onClose={sheet.close} onSelect={selectProduct} />
+      <ProductSheet
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
+        onSelect={selectProduct}
+      />
     </>
   );
 });

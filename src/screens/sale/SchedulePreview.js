@@ -1,7 +1,17 @@
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {View} from 'react-native';
-import {Amount, Button, Card, DetailRow, Divider, icons, Notice, Row, Text} from '../../components';
+import {
+  Amount,
+  Button,
+  Card,
+  DetailRow,
+  Divider,
+  icons,
+  Notice,
+  Row,
+  Text,
+} from '../../components';
 import {saleStrings} from '../../constants/strings/agreements';
 import {tw} from '../../constants/theme';
 import {formatDate} from '../../domain/dates';
@@ -18,17 +28,22 @@ export function SchedulePreview({form}) {
   if (!terms) {
     return <Notice icon={icons.calendar} message={strings.incomplete} />;
   }
-  const {instalments, instalmentPesewas, totalPayablePesewas} = buildSchedule(terms);
+  const {instalments, instalmentPesewas, totalPayablePesewas} =
+    buildSchedule(terms);
   if (instalments.length === 0) {
     return <Notice tone="success" message={strings.paidInFull} />;
   }
-  const visibleInstalments = isExpanded ? instalments : instalments.slice(0, COLLAPSED_ROW_COUNT);
+  const visibleInstalments = isExpanded
+    ? instalments
+    : instalments.slice(0, COLLAPSED_ROW_COUNT);
 
   return (
     <Card style={tw`gap-2.5`}>
       <Row isSpread>
         <View style={tw`flex-1`}>
-          <Text variant="secondary">{strings.plan(instalments.length, terms.frequency)}</Text>
+          <Text variant="secondary">
+            {strings.plan(instalments.length, terms.frequency)}
+          </Text>
           <Amount pesewas={instalmentPesewas} size="title" />
         </View>
         <View style={tw`items-end`}>
@@ -38,11 +53,17 @@ export function SchedulePreview({form}) {
       </Row>
       <Divider />
       {visibleInstalments.map(({seq, dueDate, amountDuePesewas}) => (
-        <DetailRow key={seq} label={`${seq} · ${formatDate(dueDate)}`} value={<Amount pesewas={amountDuePesewas} />} />
+        <DetailRow
+          key={seq}
+          label={`${seq} · ${formatDate(dueDate)}`}
+          value={<Amount pesewas={amountDuePesewas} />}
+        />
       ))}
       {instalments.length > COLLAPSED_ROW_COUNT && (
         <Button
-          label={isExpanded ? strings.showFewer : strings.showAll(instalments.length)}
+          label={
+            isExpanded ? strings.showFewer : strings.showAll(instalments.length)
+          }
           variant="link"
           size="small"
           onPress={() => setIsExpanded(!isExpanded)}

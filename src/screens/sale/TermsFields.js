@@ -1,6 +1,16 @@
 import {useWatch} from 'react-hook-form';
-import {AmountField, ChoiceField, Columns, Notice, SelectField, TextField} from '../../components';
-import {agreementStrings, saleStrings as strings} from '../../constants/strings/agreements';
+import {
+  AmountField,
+  ChoiceField,
+  Columns,
+  Notice,
+  SelectField,
+  TextField,
+} from '../../components';
+import {
+  agreementStrings,
+  saleStrings as strings,
+} from '../../constants/strings/agreements';
 import {parseAmount} from '../../domain/money';
 import {METHOD_OPTIONS} from '../payment/methods';
 import {DateField} from '../shared';
@@ -17,11 +27,26 @@ export function TermsFields({form, today}) {
   return (
     <>
       <Columns>
-        <AmountField form={form} name="cashPricePesewas" label={strings.cashPrice} nextField="depositPesewas" />
-        <AmountField form={form} name="depositPesewas" label={strings.deposit} nextField="markupBasisPoints" />
+        <AmountField
+          form={form}
+          name="cashPricePesewas"
+          label={strings.cashPrice}
+          nextField="depositPesewas"
+        />
+        <AmountField
+          form={form}
+          name="depositPesewas"
+          label={strings.deposit}
+          nextField="markupBasisPoints"
+        />
       </Columns>
       {parseAmount(depositText) > 0 && !isExisting && (
-        <ChoiceField form={form} name="depositMethod" label={strings.depositMethod} options={METHOD_OPTIONS} />
+        <ChoiceField
+          form={form}
+          name="depositMethod"
+          label={strings.depositMethod}
+          options={METHOD_OPTIONS}
+        />
       )}
       <Columns>
         <TextField
@@ -33,13 +58,30 @@ export function TermsFields({form, today}) {
           selectTextOnFocus
           nextField="instalmentCount"
         />
-        <TextField form={form} name="instalmentCount" label={strings.instalments} inputMode="numeric" selectTextOnFocus />
+        <TextField
+          form={form}
+          name="instalmentCount"
+          label={strings.instalments}
+          inputMode="numeric"
+          selectTextOnFocus
+        />
       </Columns>
       <Columns>
-        <SelectField form={form} name="frequency" label={strings.frequency} options={FREQUENCY_OPTIONS} />
-        <DateField form={form} name="firstDueDate" label={strings.firstDueDate} />
+        <SelectField
+          form={form}
+          name="frequency"
+          label={strings.frequency}
+          options={FREQUENCY_OPTIONS}
+        />
+        <DateField
+          form={form}
+          name="firstDueDate"
+          label={strings.firstDueDate}
+        />
       </Columns>
-      {firstDueDate < today && !isExisting && <Notice tone="warning" message={strings.pastFirstDueDate} />}
+      {firstDueDate < today && !isExisting && (
+        <Notice tone="warning" message={strings.pastFirstDueDate} />
+      )}
     </>
   );
 }

@@ -25,7 +25,8 @@ function suggestFirstDueDate(frequency, saleDate) {
 }
 
 function getDefaultValues(draft, today) {
-  const formatOptionalAmount = pesewas => (pesewas ? formatAmount(pesewas) : '');
+  const formatOptionalAmount = pesewas =>
+    pesewas ? formatAmount(pesewas) : '';
   return {
     customerId: draft.customerId ?? '',
     productId: draft.productId ?? '',
@@ -35,7 +36,8 @@ function getDefaultValues(draft, today) {
     markupBasisPoints: formatPercent(draft.markupBasisPoints),
     instalmentCount: String(draft.instalmentCount),
     frequency: draft.frequency,
-    firstDueDate: draft.firstDueDate ?? suggestFirstDueDate(draft.frequency, today),
+    firstDueDate:
+      draft.firstDueDate ?? suggestFirstDueDate(draft.frequency, today),
     serialNumber: draft.serialNumber ?? '',
     guarantorName: draft.guarantorName ?? '',
     guarantorPhone: draft.guarantorPhone ?? '',
@@ -51,7 +53,10 @@ function useSuggestedFirstDueDate({control, getValues, setValue}, today) {
     control,
     name: ['frequency', 'isExisting', 'saleDate'],
   });
-  const suggestedDate = suggestFirstDueDate(frequency, isExisting ? saleDate : today);
+  const suggestedDate = suggestFirstDueDate(
+    frequency,
+    isExisting ? saleDate : today,
+  );
   const previousSuggestion = useRef(suggestedDate);
 
   useEffect(() => {
@@ -82,7 +87,11 @@ export function useSaleForm(customerId) {
     }
     await agreements.create({id, ...fields});
     if (fields.depositPesewas > 0 && !isExisting) {
-      navigation.replace(routes.Receipt, {customerId: fields.customerId, agreementId: id, isNew: true});
+      navigation.replace(routes.Receipt, {
+        customerId: fields.customerId,
+        agreementId: id,
+        isNew: true,
+      });
     } else {
       showToast(saleStrings.saved);
       navigation.replace(routes.Agreement, {agreementId: id});
@@ -92,7 +101,10 @@ export function useSaleForm(customerId) {
   const form = useAppForm({
     schema: saleSchema,
     mode: 'onTouched',
-    defaultValues: getDefaultValues({...DEFAULT_TERMS, customerId, ...correction.item?.payload}, clock.today),
+    defaultValues: getDefaultValues(
+      {...DEFAULT_TERMS, customerId, ...correction.item?.payload},
+      clock.today,
+    ),
     onSubmit: saveSale,
   });
   const {setValue} = form;

@@ -4,5 +4,7 @@ import {DetailRow} from '../../components';
 export function DetailList({entries}) {
   return entries
     .filter(([, value]) => value)
-    .map(([label, value]) => <DetailRow key={label} label={label} value={value} />);
+    .map(([label, value]) => (
+      <DetailRow key={label} label={label} value={value} />
+    ));
 }

@@ -13,7 +13,12 @@ export const HistoryStatus = observer(function HistoryStatus({
   const {sync} = useStores();
 
   if (history.status === 'error') {
-    return <ErrorState message={recordStrings.historyFailed} onRetry={history.reload} />;
+    return (
+      <ErrorState
+        message={recordStrings.historyFailed}
+        onRetry={history.reload}
+      />
+    );
   }
   if (history.status !== 'ready') {
     return <ListSkeleton rowCount={3} />;

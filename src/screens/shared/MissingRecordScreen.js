@@ -27,7 +27,10 @@ export const MissingRecordScreen = observer(function MissingRecordScreen({
           <ListSkeleton rowCount={4} />
         </>
       ) : (
-        <ErrorState message={recordStrings.missing} onRetry={() => sync.syncNow()} />
+        <ErrorState
+          message={recordStrings.missing}
+          onRetry={() => sync.syncNow()}
+        />
       )}
     </Screen>
   );

@@ -1,4 +1,8 @@
 /** Turns a table of labels by value into the options of a choice control. */
 export function createOptions(labels, optionIcons = {}) {
-  return Object.entries(labels).map(([value, label]) => ({value, label, icon: optionIcons[value]}));
+  return Object.entries(labels).map(([value, label]) => ({
+    value,
+    label,
+    icon: optionIcons[value],
+  }));
 }

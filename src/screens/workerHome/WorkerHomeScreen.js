@@ -28,9 +28,24 @@ import {TaskRow} from '../tasks/TaskRow';
 const MAX_TASK_COUNT = 5;
 
 const SHORTCUTS = [
-  {label: customerStrings.newCustomer, icon: icons.addUser, tone: 'indigo', routeName: routes.CustomerForm},
-  {label: customerStrings.newSale, icon: icons.sale, tone: 'info', routeName: routes.NewSale},
-  {label: paymentStrings.title, icon: icons.payment, tone: 'success', routeName: routes.LogPayment},
+  {
+    label: customerStrings.newCustomer,
+    icon: icons.addUser,
+    tone: 'indigo',
+    routeName: routes.CustomerForm,
+  },
+  {
+    label: customerStrings.newSale,
+    icon: icons.sale,
+    tone: 'info',
+    routeName: routes.NewSale,
+  },
+  {
+    label: paymentStrings.title,
+    icon: icons.payment,
+    tone: 'success',
+    routeName: routes.LogPayment,
+  },
 ];
 
 const TaskCard = observer(function TaskCard() {
@@ -59,8 +74,16 @@ const VisitsCard = observer(function VisitsCard({onPress}) {
     <Card isList>
       <ListRow
         leading={<IconTile icon={icons.collect} tone="info" />}
-        title={unvisitedCustomerCount > 0 ? strings.toVisit(unvisitedCustomerCount) : strings.noVisits}
-        subtitle={duePesewas > 0 ? strings.due(formatMoney(duePesewas)) : strings.lookAhead}
+        title={
+          unvisitedCustomerCount > 0
+            ? strings.toVisit(unvisitedCustomerCount)
+            : strings.noVisits
+        }
+        subtitle={
+          duePesewas > 0
+            ? strings.due(formatMoney(duePesewas))
+            : strings.lookAhead
+        }
         hasChevron
         onPress={onPress}
       />
@@ -68,7 +91,9 @@ const VisitsCard = observer(function VisitsCard({onPress}) {
   );
 });
 
-export const WorkerHomeScreen = observer(function WorkerHomeScreen({navigation}) {
+export const WorkerHomeScreen = observer(function WorkerHomeScreen({
+  navigation,
+}) {
   const {session, clock, sync, payments, cash, tasks} = useStores();
   const name = session.user?.name ?? '';
   const {collectedPesewas, paymentCount} = payments.todayTotals;
@@ -91,15 +116,25 @@ export const WorkerHomeScreen = observer(function WorkerHomeScreen({navigation})
       <AmountCard
         label={strings.collectedToday}
         pesewas={collectedPesewas}
-        tags={[strings.paymentCount(paymentCount), strings.cashInHand(formatAmount(cash.heldPesewas))]}
+        tags={[
+          strings.paymentCount(paymentCount),
+          strings.cashInHand(formatAmount(cash.heldPesewas)),
+        ]}
         onPress={() => navigation.navigate(routes.MyCash)}
       />
       <ShortcutTiles
-        items={SHORTCUTS.map(({routeName, ...tile}) => ({...tile, onPress: () => navigation.navigate(routeName)}))}
+        items={SHORTCUTS.map(({routeName, ...tile}) => ({
+          ...tile,
+          onPress: () => navigation.navigate(routeName),
+        }))}
       />
       <SectionHeader
         title={strings.tasks}
-        actionLabel={taskCount > MAX_TASK_COUNT ? strings.seeAllCount(taskCount) : strings.seeAll}
+        actionLabel={
+          taskCount > MAX_TASK_COUNT
+            ? strings.seeAllCount(taskCount)
+            : strings.seeAll
+        }
         onAction={() => navigation.navigate(routes.Tasks)}
       />
       {sync.hasRecords ? (

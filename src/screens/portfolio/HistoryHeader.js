@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react-lite';
-import {ActionSheet, IconButton, icons, showToast} from '../../components';
+import {ActionSheet, icons, SectionHeader, showToast} from '../../components';
 import {agreementStrings} from '../../constants/strings/agreements';
 import {customerStrings} from '../../constants/strings/customers';
 import {buildStatementText} from '../../domain/receipt';
@@ -11,14 +11,25 @@ import {useStores} from '../../hooks/useStores';
 
 const strings = customerStrings.statement;
 
-export const StatementButton = observer(function StatementButton({customer, agreements, payments}) {
+/** The heading of the payment history, with the ways to send a statement. */
+export const HistoryHeader = observer(function HistoryHeader({
+  customer,
+  agreements,
+  payments,
+}) {
   const {session, clock, office, sync} = useStores();
   const {share, links} = useServices();
   const {requireOnline} = useOnlineAction();
   const runAction = useActionRunner();
   const sheet = useDisclosure();
   const buildText = () =>
-    buildStatementText({firm: session.firm, customer, agreements, payments, today: clock.today});
+    buildStatementText({
+      firm: session.firm,
+      customer,
+      agreements,
+      payments,
+      today: clock.today,
+    });
 
   // The server draws the PDF, so it needs this phone's unsent payments first.
   async function sharePdf() {
@@ -31,19 +42,31 @@ export const StatementButton = observer(function StatementButton({customer, agre
     {
       label: strings.sms,
       icon: icons.sms,
-      onPress: () => runAction(() => links.openSmsComposer(customer.phone, buildText())),
+      onPress: () =>
+        runAction(() => links.openSmsComposer(customer.phone, buildText())),
     },
     {
       label: strings.share,
       icon: icons.share,
-      onPress: () => runAction(() => share.shareText({title: strings.title, message: buildText()})),
+      onPress: () =>
+        runAction(() =>
+          share.shareText({title: strings.title, message: buildText()}),
+        ),
     },
-    requireOnline({label: strings.pdf, icon: icons.document, onPress: () => runAction(sharePdf)}),
+    requireOnline({
+      label: strings.pdf,
+      icon: icons.document,
+      onPress: () => runAction(sharePdf),
+    }),
   ];
 
   return (
     <>
-      <IconButton icon={icons.document} label={strings.open} onPress={sheet.open} />
+      <SectionHeader
+        title={customerStrings.history}
+        actionLabel={strings.open}
+        onAction={sheet.open}
+      />
       <ActionSheet
         isOpen={sheet.isOpen}
         onClose={sheet.close}
