@@ -61,6 +61,8 @@ type Agreement struct {
 	SaleDate           Date
 	CreatedAt          time.Time
 	ReceivedAt         time.Time
+	// CreatedNumber orders the activity feed. When it is 0, the insert assigns it.
+	CreatedNumber int64
 
 	CancelledAt         *time.Time
 	CancelReason        string

@@ -25,12 +25,13 @@ type Payment struct {
 	Method        PaymentMethod
 	ReceiptNo     string
 	Reference     string
-	Lat           *float64
-	Lng           *float64
+	Location      *Location
 	RecordedAt    time.Time
 	ReceivedAt    time.Time
 	// CountedDate is the date of RecordedAt, or of ReceivedAt when the phone's clock was wrong.
 	CountedDate Date
 	VoidedAt    *time.Time
 	VoidReason  string
+	// CreatedNumber orders the activity feed. When it is 0, the insert assigns it.
+	CreatedNumber int64
 }
