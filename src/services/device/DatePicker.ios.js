@@ -11,7 +11,7 @@ export function DatePicker({value, onSelect, onDismiss, ...limits}) {
   const [selectedDate, setSelectedDate] = useState(value);
   return (
     <Modal transparent animationType="fade" onRequestClose={onDismiss}>
-      <View style={tw`flex-1 items-center justify-center bg-black/40`}>
+      <View style={tw`flex-1 items-center justify-center bg-scrim`}>
         <View style={tw`rounded-sheet bg-card py-2`}>
           <DateTimePicker
             {...getPickerDates({value: selectedDate, ...limits})}
