@@ -10,6 +10,7 @@ const UNTRANSPILED_PACKAGES = [
   'iconsax-react-nativejs',
   'mobx',
   'react-error-boundary',
+  'yaml',
 ];
 
 function createProject(platform) {
