@@ -65,10 +65,11 @@ export class QueryRegistry {
     this.queriesByKey.forEach(query => query.stop());
   }
 
-  refreshAll() {
+  /** Syncs, and refreshes the watched queries. Never rejects. */
+  refreshAll = () => {
     const refreshes = [...this.watchedQueries].map(query => query.refresh());
     return Promise.all([this.context.sync.syncNow(), ...refreshes]);
-  }
+  };
 
   getOrCreate(QueryClass, name, fetchResource, params) {
     const filter = JSON.stringify(params);

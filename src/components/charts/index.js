@@ -1,0 +1,3 @@
+export {ChartCard} from './ChartCard';
+export {RoundedBarChart} from './RoundedBarChart';
+export {TrendChart} from './TrendChart';

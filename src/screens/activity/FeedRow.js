@@ -1,0 +1,75 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {Amount, Badge, icons, IconTile, ListRow} from '../../components';
+import {routes} from '../../constants/routes';
+import {activityStrings as strings} from '../../constants/strings/activity';
+import {interactionStrings} from '../../constants/strings/interactions';
+import {paymentStrings} from '../../constants/strings/payments';
+import {reviewStrings} from '../../constants/strings/review';
+import {formatShortDate, formatTime, getBusinessDate} from '../../domain/dates';
+
+function getTile({type, method, kind, isVoided, reviewKind}) {
+  if (isVoided) {
+    return {icon: icons.voided, tone: 'neutral'};
+  }
+  if (reviewKind) {
+    return {icon: icons.review, tone: 'warning'};
+  }
+  return {
+    sale: {icon: icons.sale, tone: 'info'},
+    payment: {icon: method === 'momo' ? icons.momo : icons.payment, tone: 'success'},
+    interaction: {icon: icons[kind], tone: 'indigo'},
+  }[type];
+}
+
+function describeEvent({type, method, kind, outcome, promiseDate}) {
+  if (type === 'sale') {
+    return strings.sale;
+  }
+  if (type === 'payment') {
+    return paymentStrings.methods[method];
+  }
+  if (promiseDate) {
+    return strings.promise(formatShortDate(promiseDate));
+  }
+  return interactionStrings.outcomes[outcome] ?? interactionStrings.kinds[kind];
+}
+
+function renderCaption(item) {
+  if (item.isVoided) {
+    const isSale = item.type === 'sale';
+    return <Badge label={isSale ? strings.cancelled : paymentStrings.voided} />;
+  }
+  // A record made offline is listed under the day on which it arrived.
+  const date = getBusinessDate(item.occurredAt);
+  const receivedDate = getBusinessDate(item.receivedAt);
+  const time = formatTime(item.occurredAt);
+  return date === receivedDate ? time : formatShortDate(date, receivedDate);
+}
+
+export const FeedRow = memo(function FeedRow({item}) {
+  const navigation = useNavigation();
+  const {agreementId, customerId, amountPesewas, reviewKind, isVoided} = item;
+
+  function openRecord() {
+    if (agreementId && item.type !== 'interaction') {
+      navigation.navigate(routes.Agreement, {agreementId});
+    } else {
+      navigation.navigate(routes.Customer, {customerId});
+    }
+  }
+
+  return (
+    <ListRow
+      leading={<IconTile {...getTile(item)} />}
+      title={item.customerName}
+      subtitle={`${describeEvent(item)} · ${item.agentName}`}
+      footer={
+        reviewKind && !isVoided && <Badge label={reviewStrings.kinds[reviewKind]} tone="warning" />
+      }
+      value={amountPesewas !== undefined && <Amount pesewas={amountPesewas} isVoided={isVoided} />}
+      caption={renderCaption(item)}
+      onPress={openRecord}
+    />
+  );
+});

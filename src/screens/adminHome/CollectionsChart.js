@@ -1,0 +1,56 @@
+import {useState} from 'react';
+import {Amount} from '../../components';
+import {ChartCard, RoundedBarChart} from '../../components/charts';
+import {chartStrings} from '../../constants/strings/adminHome';
+import {formatShortDate} from '../../domain/dates';
+import {abbreviateAmount, formatMoney, sumAmounts} from '../../domain/money';
+import {formatDateRange} from '../../domain/relativeTimes';
+
+const strings = chartStrings.collections;
+
+export function CollectionsChart({weeks, range, today}) {
+  const [selectedIndex, setSelectedIndex] = useState();
+  const selectedWeek = weeks[selectedIndex];
+  const totalPesewas = sumAmounts(weeks);
+  const rangeText = formatDateRange(range, today);
+  const bestWeek = weeks.reduce((best, week) =>
+    week.amountPesewas > best.amountPesewas ? week : best,
+  );
+
+  return (
+    <ChartCard
+      title={strings.title}
+      subtitle={
+        selectedWeek
+          ? strings.week(formatShortDate(selectedWeek.weekStart, today))
+          : rangeText
+      }
+      figure={
+        <Amount
+          size="stat"
+          pesewas={selectedWeek?.amountPesewas ?? totalPesewas}
+          isAbbreviated={!selectedWeek}
+        />
+      }
+      emptyMessage={totalPesewas === 0 && strings.empty}
+      renderChart={width => (
+        <RoundedBarChart
+          width={width}
+          data={weeks}
+          xKey="weekStart"
+          yKey="amountPesewas"
+          formatXLabel={date => formatShortDate(date)}
+          formatYLabel={abbreviateAmount}
+          selectedIndex={selectedIndex}
+          onSelect={setSelectedIndex}
+          accessibilityLabel={strings.summary(
+            rangeText,
+            formatMoney(totalPesewas),
+            formatMoney(bestWeek.amountPesewas),
+            formatShortDate(bestWeek.weekStart, today),
+          )}
+        />
+      )}
+    />
+  );
+}

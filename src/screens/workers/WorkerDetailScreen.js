@@ -1,0 +1,60 @@
+import {observer} from 'mobx-react-lite';
+import {Card, DetailRow, Divider, IconButton, icons, ListSkeleton, Notice, Screen} from '../../components';
+import {routes} from '../../constants/routes';
+import {workerStrings as strings} from '../../constants/strings/workers';
+import {useQuery} from '../../hooks/useQuery';
+import {useServices} from '../../hooks/useServices';
+import {useStores} from '../../hooks/useStores';
+import {useSubmit} from '../../hooks/useSubmit';
+import {QueryPlaceholder, StaleNotice} from '../shared/QueryState';
+import {formatLogin} from './formatLogin';
+import {WorkerAccess} from './WorkerAccess';
+import {WorkerFigures} from './WorkerFigures';
+import {WorkerHeading} from './WorkerHeading';
+import {WorkerTasks} from './WorkerTasks';
+
+export const WorkerDetailScreen = observer(function WorkerDetailScreen({navigation, route}) {
+  const {userId} = route.params;
+  const {office, session} = useStores();
+  const {links} = useServices();
+  const query = useQuery(office.workforce.getWorkersQuery());
+  const balances = useQuery(office.getCashBalancesQuery()).data?.items;
+  const worker = query.data?.items.find(item => item.id === userId);
+  const cashHeldPesewas = balances?.find(item => item.userId === userId)?.cashHeldPesewas;
+  const call = useSubmit(() => links.openDialer(worker.phone), {showsToast: true});
+
+  if (!worker) {
+    return (
+      <Screen title={strings.detailTitle} onBack={navigation.goBack}>
+        <QueryPlaceholder query={query} skeleton={<ListSkeleton />} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={strings.detailTitle}
+      onBack={navigation.goBack}
+      headerRight={
+        worker.phone && <IconButton icon={icons.call} label={strings.call(worker.name)} onPress={call.submit} />
+      }
+      onRefresh={office.queries.refreshAll}>
+      <StaleNotice query={query} />
+      <Card>
+        <WorkerHeading worker={worker} now={query.fetchedAt} />
+        <Divider />
+        <DetailRow label={strings.login} value={formatLogin(worker)} />
+      </Card>
+      {worker.status === 'deactivated' && worker.openAgreementCount > 0 && (
+        <Notice
+          tone="warning"
+          message={strings.stillCollecting(worker.openAgreementCount)}
+          actionLabel={strings.reassign}
+          onAction={() => navigation.navigate(routes.AgreementList, {filter: 'open', collectorId: userId})}
+        />
+      )}
+      <WorkerFigures worker={worker} cashHeldPesewas={cashHeldPesewas} />
+      <WorkerTasks worker={worker} />
+      {userId !== session.user?.id && <WorkerAccess worker={worker} cashHeldPesewas={cashHeldPesewas} />}
+    </Screen>
+  );
+});
