@@ -18,7 +18,7 @@ export const reviewStrings = {
   },
   explanations: {
     overpayment: ({agentName, credit}) =>
-      `${agentName} collected ${credit ?? 'an amount'} more than the customer owed. This can happen when two phones collect while offline.`,
+      `${agentName} collected ${credit ? `${credit} ` : ''}more than the customer owed. This can happen when two phones collect while offline.`,
     cancelled_agreement: ({agentName}) =>
       `${agentName} collected this payment for an agreement that had been cancelled.`,
     clock_skew: ({agentName}) =>
@@ -52,10 +52,8 @@ export const reviewStrings = {
     voidRequest: 'report of a mistake',
   },
   unknownCustomer: agentName => `From ${agentName}`,
-  openAgreement: 'Agreement',
-  openCustomer: 'Customer',
+  openAgreement: 'See agreement',
   resolve: 'Resolve',
-  resolveTitle: 'Resolve this item',
   subject: (amount, name) => `${amount} from ${name}`,
   decision: 'Decision',
   decisionRequired: 'Choose a decision.',

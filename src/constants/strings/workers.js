@@ -98,7 +98,6 @@ export const inviteStrings = {
   introduction: 'You get a code to pass on. They enter it in Kakra on their own phone and choose a password.',
   login: 'Their email or phone',
   loginHint: 'They will sign in with this.',
-  loginInvalid: 'Enter an email address, or a phone number like 024 123 4567.',
   role: 'Role',
   roleHints: {
     worker: 'Registers customers, sells and collects.',

@@ -82,3 +82,8 @@ export const changePasswordSchema = object({
 });
 
 export const profileSchema = object({name: nameField});
+
+export const inviteSchema = object({
+  login: loginField,
+  role: string().required(),
+});

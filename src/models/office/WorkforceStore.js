@@ -1,3 +1,4 @@
+import {normalizePhone} from '../../domain/phone';
 import * as invitesApi from '../../services/api/invites';
 import * as workersApi from '../../services/api/workers';
 
@@ -16,9 +17,9 @@ export class WorkforceStore {
     return this.queries.getQuery('invites', invitesApi.listInvites);
   }
 
-  /** @param {{login: string, role: string}} invite login is an email or a normalised phone. */
+  /** @param {{login: string, role: string}} invite login is an email or a phone number, as typed. */
   createInvite({login, role}) {
-    const contact = login.includes('@') ? {email: login} : {phone: login};
+    const contact = login.includes('@') ? {email: login} : {phone: normalizePhone(login)};
     return this.queries.sendChange(client =>
       invitesApi.createInvite(client, {...contact, role}),
     );

@@ -3,6 +3,7 @@ import {observer} from 'mobx-react-lite';
 import {useCallback, useState} from 'react';
 import {Badge, DropdownChip, EmptyState, icons, NoResults, Row, Screen} from '../../components';
 import {activityStrings as strings} from '../../constants/strings/activity';
+import {toOptions} from '../../constants/strings/options';
 import {useQuery} from '../../hooks/useQuery';
 import {useStores} from '../../hooks/useStores';
 import {AgentFilter} from '../shared/AgentFilter';
@@ -12,7 +13,7 @@ const POLL_INTERVAL_MS = 5000;
 
 const TYPE_OPTIONS = [
   {value: undefined, label: strings.allTypes},
-  ...Object.entries(strings.types).map(([value, label]) => ({value, label})),
+  ...toOptions(strings.types),
 ];
 
 function usePolling(query, isEnabled) {

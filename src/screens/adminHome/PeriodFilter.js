@@ -1,6 +1,7 @@
 import {Button, Chip, icons, OptionSheet, Sheet} from '../../components';
 import {commonStrings} from '../../constants/strings/common';
 import {periodStrings as strings} from '../../constants/strings/office';
+import {toOptions} from '../../constants/strings/options';
 import {getPeriodRange} from '../../domain/periods';
 import {formatDateRange} from '../../domain/relativeTimes';
 import {trendRangeSchema} from '../../domain/schemas/dateRange';
@@ -9,9 +10,7 @@ import {useDisclosure} from '../../hooks/useDisclosure';
 import {DateRangeFields} from '../shared/DateRangeFields';
 
 const CUSTOM = 'custom';
-const OPTIONS = Object.entries({...strings.names, [CUSTOM]: strings.custom}).map(
-  ([value, label]) => ({value, label}),
-);
+const OPTIONS = toOptions({...strings.names, [CUSTOM]: strings.custom});
 
 function DateRangeForm({range, onSubmit}) {
   const form = useAppForm({

@@ -1,20 +1,19 @@
 import {observer} from 'mobx-react-lite';
-import {object, string} from 'yup';
 import {ConfirmSheet, Notice, SelectField, showToast} from '../../components';
 import {accessStrings} from '../../constants/strings/workers';
 import {isAgreementOpen} from '../../domain/ledger';
 import {formatMoney} from '../../domain/money';
+import {collectorSchema} from '../../domain/schemas/office';
 import {useAppForm} from '../../hooks/useAppForm';
 import {useStores} from '../../hooks/useStores';
 
 const strings = accessStrings.deactivate;
 const NO_COLLECTOR = 'none';
-const schema = object({collectorId: string()});
 
 export const DeactivateSheet = observer(function DeactivateSheet({worker, cashHeldPesewas, onClose}) {
   const {office, agreements, users} = useStores();
   const form = useAppForm({
-    schema,
+    schema: collectorSchema,
     defaultValues: {collectorId: NO_COLLECTOR},
     onSubmit: deactivateWorker,
   });

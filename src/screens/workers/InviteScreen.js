@@ -6,7 +6,7 @@ import {commonStrings} from '../../constants/strings/common';
 import {officeStrings} from '../../constants/strings/office';
 import {inviteStrings as strings} from '../../constants/strings/workers';
 import {tw} from '../../constants/theme';
-import {inviteSchema} from '../../domain/schemas/invite';
+import {inviteSchema} from '../../domain/schemas/account';
 import {useAppForm} from '../../hooks/useAppForm';
 import {useStores} from '../../hooks/useStores';
 import {DiscardGuard, OnlineButton} from '../shared';

@@ -1,0 +1,51 @@
+import {observer} from 'mobx-react-lite';
+import {Amount, Badge, icons, IconTile, ListRow} from '../../components';
+import {cashStrings as strings} from '../../constants/strings/cash';
+import {commonStrings} from '../../constants/strings/common';
+import {myCashStrings} from '../../constants/strings/myCash';
+import {formatAmount} from '../../domain/money';
+import {formatMoment} from '../../domain/relativeTimes';
+import {useStores} from '../../hooks/useStores';
+
+function DifferenceBadge({handover}) {
+  const differencePesewas = handover.countedPesewas - handover.declaredPesewas;
+  const amount = formatAmount(Math.abs(differencePesewas));
+  if (differencePesewas === 0) {
+    return <Badge label={strings.exact} tone="success" />;
+  }
+  return differencePesewas < 0 ? (
+    <Badge label={myCashStrings.short(amount)} tone="danger" />
+  ) : (
+    <Badge label={myCashStrings.over(amount)} tone="warning" />
+  );
+}
+
+export const AgentHandoverRow = observer(function AgentHandoverRow({handover, onCount}) {
+  const {users, clock, sync} = useStores();
+  const rowProps = {
+    title: users.getName(handover.agentId),
+    subtitle: formatMoment(handover.createdAt, clock.today),
+  };
+
+  if (handover.confirmedAt) {
+    return (
+      <ListRow
+        {...rowProps}
+        leading={<IconTile icon={icons.cash} tone="success" />}
+        value={<Amount pesewas={handover.countedPesewas} />}
+        caption={<DifferenceBadge handover={handover} />}
+      />
+    );
+  }
+  const canCount = sync.isOnline && !handover.isPending;
+  return (
+    <ListRow
+      {...rowProps}
+      leading={<IconTile icon={icons.clock} tone="warning" />}
+      value={<Amount pesewas={handover.declaredPesewas} />}
+      caption={canCount ? <Badge label={strings.count} tone="info" /> : commonStrings.needsInternet}
+      hasChevron={canCount}
+      onPress={canCount ? () => onCount(handover) : undefined}
+    />
+  );
+});

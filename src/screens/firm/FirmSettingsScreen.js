@@ -1,0 +1,53 @@
+import {useWatch} from 'react-hook-form';
+import {Notice, Screen, showToast, TextField} from '../../components';
+import {firmStrings as strings} from '../../constants/strings/firm';
+import {firmSchema} from '../../domain/schemas/office';
+import {useAppForm} from '../../hooks/useAppForm';
+import {useStores} from '../../hooks/useStores';
+import {DiscardGuard, OnlineButton} from '../shared';
+
+// An absent field keeps its value on the server; an empty one clears it.
+const BLANK_FIELDS = {phone: '', address: '', noticeText: ''};
+
+export function FirmSettingsScreen({navigation}) {
+  const {office, session} = useStores();
+  const {name, phone = '', address = '', noticeText = '', graceDays} = session.firm;
+  const form = useAppForm({
+    schema: firmSchema,
+    defaultValues: {name, phone, address, noticeText, graceDays: String(graceDays)},
+    onSubmit: async values => {
+      await office.updateFirm({...BLANK_FIELDS, ...values});
+      showToast(strings.saved);
+      navigation.goBack();
+    },
+  });
+  const typedGraceDays = useWatch({control: form.control, name: 'graceDays'});
+
+  return (
+    <Screen
+      title={strings.title}
+      onBack={navigation.goBack}
+      footer={
+        <>
+          <Notice tone="danger" message={form.errorMessage} />
+          <OnlineButton label={strings.save} isLoading={form.isSaving} onPress={form.submit} />
+        </>
+      }>
+      <TextField form={form} name="name" label={strings.name} autoCapitalize="words" nextField="phone" />
+      <TextField form={form} name="phone" label={strings.phone} keyboardType="phone-pad" nextField="address" />
+      <TextField form={form} name="address" label={strings.address} hint={strings.addressHint} nextField="graceDays" />
+      <TextField
+        form={form}
+        name="graceDays"
+        label={strings.graceDays}
+        hint={strings.graceDaysHint}
+        suffix={strings.graceDaysSuffix}
+        keyboardType="number-pad"
+        nextField="noticeText"
+      />
+      {Number(typedGraceDays) !== graceDays && <Notice tone="warning" message={strings.graceDaysChanged} />}
+      <TextField form={form} name="noticeText" label={strings.noticeText} hint={strings.noticeTextHint} isMultiline />
+      <DiscardGuard form={form} />
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import {useWatch} from 'react-hook-form';
+import {ChoiceField, ConfirmSheet, showToast, TextField} from '../../components';
+import {reviewStrings as strings} from '../../constants/strings/review';
+import {formatMoney} from '../../domain/money';
+import {explainResolution, listResolutions} from '../../domain/reviews';
+import {resolutionSchema} from '../../domain/schemas/office';
+import {useAppForm} from '../../hooks/useAppForm';
+import {useStores} from '../../hooks/useStores';
+
+export function ResolveSheet({review, onClose}) {
+  const {office} = useStores();
+  const form = useAppForm({
+    schema: resolutionSchema,
+    defaultValues: {resolution: '', note: ''},
+    onSubmit: async values => {
+      await office.resolveReview(review.id, values);
+      onClose();
+      showToast(strings.resolved);
+    },
+  });
+  const resolution = useWatch({control: form.control, name: 'resolution'});
+  const {amountPesewas, customerName, agentName} = review;
+
+  return (
+    <ConfirmSheet
+      isOpen
+      title={strings.kinds[review.kind]}
+      message={amountPesewas > 0 && strings.subject(formatMoney(amountPesewas), customerName ?? agentName)}
+      confirmLabel={strings.confirm}
+      isDestructive={resolution === 'void'}
+      isLoading={form.isSaving}
+      errorMessage={form.errorMessage}
+      onConfirm={form.submit}
+      onClose={onClose}>
+      <ChoiceField
+        form={form}
+        name="resolution"
+        label={strings.decision}
+        hint={resolution && explainResolution(review, resolution)}
+        options={listResolutions(review).map(value => ({value, label: strings.resolutions[value].label}))}
+      />
+      <TextField form={form} name="note" label={strings.note} hint={strings.noteHint} isMultiline />
+    </ConfirmSheet>
+  );
+}
