@@ -11,7 +11,7 @@ export const officeStrings = {
   noRate: '–',
   synced: timeAgo => `Synced ${timeAgo}`,
   neverSynced: 'Not synced yet',
-  roles: {admin: 'Admin', worker: 'Worker'},
+  roles: {worker: 'Worker', admin: 'Admin'},
   userStatuses: {active: 'Active', deactivated: 'Deactivated'},
 };
 

@@ -25,7 +25,6 @@ export const workerStrings = {
 
   detailTitle: 'Worker',
   login: 'Signs in with',
-  call: name => `Call ${name}`,
   onTimeRate: 'On-time rate',
   onTimePeriod: 'Last 90 days',
   cashHeld: 'Cash held',

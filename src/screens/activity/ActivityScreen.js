@@ -3,17 +3,17 @@ import {observer} from 'mobx-react-lite';
 import {useCallback, useState} from 'react';
 import {Badge, DropdownChip, EmptyState, icons, NoResults, Row, Screen} from '../../components';
 import {activityStrings as strings} from '../../constants/strings/activity';
-import {toOptions} from '../../constants/strings/options';
 import {useQuery} from '../../hooks/useQuery';
 import {useStores} from '../../hooks/useStores';
 import {AgentFilter} from '../shared/AgentFilter';
+import {createOptions} from '../shared/options';
 import {FeedList} from './FeedList';
 
 const POLL_INTERVAL_MS = 5000;
 
 const TYPE_OPTIONS = [
   {value: undefined, label: strings.allTypes},
-  ...toOptions(strings.types),
+  ...createOptions(strings.types),
 ];
 
 function usePolling(query, isEnabled) {

@@ -7,6 +7,8 @@ import {interactionStrings} from '../../constants/strings/interactions';
 import {paymentStrings} from '../../constants/strings/payments';
 import {reviewStrings} from '../../constants/strings/review';
 import {formatShortDate, formatTime, getBusinessDate} from '../../domain/dates';
+import {KIND_ICONS} from '../interaction/kindIcons';
+import {METHOD_TILES} from '../payment/methods';
 
 function getTile({type, method, kind, isVoided, reviewKind}) {
   if (isVoided) {
@@ -17,8 +19,8 @@ function getTile({type, method, kind, isVoided, reviewKind}) {
   }
   return {
     sale: {icon: icons.sale, tone: 'info'},
-    payment: {icon: method === 'momo' ? icons.momo : icons.payment, tone: 'success'},
-    interaction: {icon: icons[kind], tone: 'indigo'},
+    payment: METHOD_TILES[method],
+    interaction: {icon: KIND_ICONS[kind], tone: 'indigo'},
   }[type];
 }
 

@@ -1,16 +1,16 @@
 import {Button, Chip, icons, OptionSheet, Sheet} from '../../components';
 import {commonStrings} from '../../constants/strings/common';
 import {periodStrings as strings} from '../../constants/strings/office';
-import {toOptions} from '../../constants/strings/options';
 import {getPeriodRange} from '../../domain/periods';
 import {formatDateRange} from '../../domain/relativeTimes';
 import {trendRangeSchema} from '../../domain/schemas/dateRange';
 import {useAppForm} from '../../hooks/useAppForm';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {DateRangeFields} from '../shared/DateRangeFields';
+import {createOptions} from '../shared/options';
 
 const CUSTOM = 'custom';
-const OPTIONS = toOptions({...strings.names, [CUSTOM]: strings.custom});
+const OPTIONS = createOptions({...strings.names, [CUSTOM]: strings.custom});
 
 function DateRangeForm({range, onSubmit}) {
   const form = useAppForm({

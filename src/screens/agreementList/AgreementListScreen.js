@@ -4,16 +4,16 @@ import {useCallback, useMemo, useState} from 'react';
 import {CardList, Columns, DropdownChip, EmptyState, icons, ListSkeleton, NoResults, Row, Screen, SectionHeader, StatCard} from '../../components';
 import {routes} from '../../constants/routes';
 import {agreementListStrings as strings} from '../../constants/strings/agreementList';
-import {toOptions} from '../../constants/strings/options';
 import {filterOpenAgreements} from '../../domain/agreementFilters';
 import {sumAmounts} from '../../domain/money';
 import {useStores} from '../../hooks/useStores';
 import {SyncBanner} from '../shared';
 import {AgentFilter} from '../shared/AgentFilter';
+import {createOptions} from '../shared/options';
 import {AgreementListRow} from './AgreementListRow';
 import {SelectionFooter} from './SelectionFooter';
 
-const FILTER_OPTIONS = toOptions(strings.filters);
+const FILTER_OPTIONS = createOptions(strings.filters);
 
 function useAgreementEntries(filter, collectorId) {
   const {agreements, clock} = useStores();

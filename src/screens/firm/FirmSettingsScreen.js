@@ -4,7 +4,7 @@ import {firmStrings as strings} from '../../constants/strings/firm';
 import {firmSchema} from '../../domain/schemas/office';
 import {useAppForm} from '../../hooks/useAppForm';
 import {useStores} from '../../hooks/useStores';
-import {DiscardGuard, OnlineButton} from '../shared';
+import {DiscardGuard, FormFooter} from '../shared';
 
 // An absent field keeps its value on the server; an empty one clears it.
 const BLANK_FIELDS = {phone: '', address: '', noticeText: ''};
@@ -27,12 +27,7 @@ export function FirmSettingsScreen({navigation}) {
     <Screen
       title={strings.title}
       onBack={navigation.goBack}
-      footer={
-        <>
-          <Notice tone="danger" message={form.errorMessage} />
-          <OnlineButton label={strings.save} isLoading={form.isSaving} onPress={form.submit} />
-        </>
-      }>
+      footer={<FormFooter form={form} label={strings.save} isOnlineOnly />}>
       <TextField form={form} name="name" label={strings.name} autoCapitalize="words" nextField="phone" />
       <TextField form={form} name="phone" label={strings.phone} keyboardType="phone-pad" nextField="address" />
       <TextField form={form} name="address" label={strings.address} hint={strings.addressHint} nextField="graceDays" />

@@ -1,15 +1,15 @@
 import {useState} from 'react';
 import {ChoiceField, ConfirmSheet} from '../../components';
 import {exportStrings as strings} from '../../constants/strings/reports';
-import {toOptions} from '../../constants/strings/options';
 import {getMonthRange} from '../../domain/periods';
 import {dateRangeSchema} from '../../domain/schemas/dateRange';
 import {useAppForm} from '../../hooks/useAppForm';
 import {useStores} from '../../hooks/useStores';
 import {DateRangeFields} from '../shared/DateRangeFields';
+import {createOptions} from '../shared/options';
 import {MonthSelector} from './MonthSelector';
 
-const FORMAT_OPTIONS = toOptions(strings.formats);
+const FORMAT_OPTIONS = createOptions(strings.formats);
 
 export function ExportSheet({name, initialMonthStart, onClose}) {
   const {office, clock} = useStores();

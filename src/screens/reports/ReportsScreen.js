@@ -1,16 +1,16 @@
 import {useState} from 'react';
 import {icons, Screen, SegmentedControl} from '../../components';
 import {reportStrings as strings} from '../../constants/strings/reports';
-import {toOptions} from '../../constants/strings/options';
 import {getMonthStart} from '../../domain/dates';
 import {useStores} from '../../hooks/useStores';
 import {OnlineButton} from '../shared';
+import {createOptions} from '../shared/options';
 import {ArrearsReport} from './ArrearsReport';
 import {ExportMenu} from './ExportMenu';
 import {ExportSheet} from './ExportSheet';
 import {MonthReport} from './MonthReport';
 
-const TAB_OPTIONS = toOptions(strings.tabs);
+const TAB_OPTIONS = createOptions(strings.tabs);
 
 export function ReportsScreen({navigation}) {
   const {office, clock} = useStores();

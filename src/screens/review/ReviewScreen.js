@@ -2,14 +2,14 @@ import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {EmptyState, icons, Screen, SegmentedControl} from '../../components';
 import {reviewStrings as strings} from '../../constants/strings/review';
-import {toOptions} from '../../constants/strings/options';
 import {useQuery} from '../../hooks/useQuery';
 import {useStores} from '../../hooks/useStores';
+import {createOptions} from '../shared/options';
 import {QueryList} from '../shared/QueryList';
 import {ResolveSheet} from './ResolveSheet';
 import {ReviewCard} from './ReviewCard';
 
-const STATUS_OPTIONS = toOptions(strings.statuses);
+const STATUS_OPTIONS = createOptions(strings.statuses);
 
 export const ReviewScreen = observer(function ReviewScreen({navigation}) {
   const {office, clock} = useStores();

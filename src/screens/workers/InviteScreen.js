@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {View} from 'react-native';
-import {Button, ChoiceField, icons, Notice, Screen, SuccessMark, Text, TextField} from '../../components';
+import {Button, ChoiceField, icons, Screen, SuccessMark, Text, TextField} from '../../components';
 import {commonStrings} from '../../constants/strings/common';
 import {officeStrings} from '../../constants/strings/office';
 import {inviteStrings as strings} from '../../constants/strings/workers';
@@ -9,13 +9,11 @@ import {tw} from '../../constants/theme';
 import {inviteSchema} from '../../domain/schemas/account';
 import {useAppForm} from '../../hooks/useAppForm';
 import {useStores} from '../../hooks/useStores';
-import {DiscardGuard, OnlineButton} from '../shared';
+import {DiscardGuard, FormFooter} from '../shared';
+import {createOptions} from '../shared/options';
 import {InviteCode} from './InviteCode';
 
-const ROLE_OPTIONS = [
-  {value: 'worker', label: officeStrings.roles.worker, icon: icons.user},
-  {value: 'admin', label: officeStrings.roles.admin, icon: icons.key},
-];
+const ROLE_OPTIONS = createOptions(officeStrings.roles, {worker: icons.user, admin: icons.key});
 
 function InviteForm({onBack, onCreate}) {
   const {workforce} = useStores().office;
@@ -31,7 +29,7 @@ function InviteForm({onBack, onCreate}) {
     <Screen
       title={strings.title}
       onBack={onBack}
-      footer={<OnlineButton label={strings.create} isLoading={form.isSaving} onPress={form.submit} />}>
+      footer={<FormFooter form={form} label={strings.create} isOnlineOnly />}>
       <Text color="secondary">{strings.introduction}</Text>
       <TextField
         form={form}
@@ -44,7 +42,6 @@ function InviteForm({onBack, onCreate}) {
         onSubmit={form.submit}
       />
       <ChoiceField form={form} name="role" label={strings.role} hint={strings.roleHints[role]} options={ROLE_OPTIONS} />
-      <Notice tone="danger" message={form.errorMessage} />
       <DiscardGuard form={form} />
     </Screen>
   );

@@ -1,11 +1,10 @@
 import {observer} from 'mobx-react-lite';
-import {Card, DetailRow, Divider, IconButton, icons, ListSkeleton, Notice, Screen} from '../../components';
+import {Card, DetailRow, Divider, ListSkeleton, Notice, Screen} from '../../components';
 import {routes} from '../../constants/routes';
 import {workerStrings as strings} from '../../constants/strings/workers';
 import {useQuery} from '../../hooks/useQuery';
-import {useServices} from '../../hooks/useServices';
 import {useStores} from '../../hooks/useStores';
-import {useSubmit} from '../../hooks/useSubmit';
+import {CallButton} from '../shared/CallButton';
 import {QueryPlaceholder, StaleNotice} from '../shared/QueryState';
 import {formatLogin} from './formatLogin';
 import {WorkerAccess} from './WorkerAccess';
@@ -16,12 +15,10 @@ import {WorkerTasks} from './WorkerTasks';
 export const WorkerDetailScreen = observer(function WorkerDetailScreen({navigation, route}) {
   const {userId} = route.params;
   const {office, session} = useStores();
-  const {links} = useServices();
   const query = useQuery(office.workforce.getWorkersQuery());
   const balances = useQuery(office.getCashBalancesQuery()).data?.items;
   const worker = query.data?.items.find(item => item.id === userId);
   const cashHeldPesewas = balances?.find(item => item.userId === userId)?.cashHeldPesewas;
-  const call = useSubmit(() => links.openDialer(worker.phone), {showsToast: true});
 
   if (!worker) {
     return (
@@ -35,7 +32,7 @@ export const WorkerDetailScreen = observer(function WorkerDetailScreen({navigati
       title={strings.detailTitle}
       onBack={navigation.goBack}
       headerRight={
-        worker.phone && <IconButton icon={icons.call} label={strings.call(worker.name)} onPress={call.submit} />
+        worker.phone && <CallButton customer={{fullName: worker.name, phone: worker.phone}} />
       }
       onRefresh={office.queries.refreshAll}>
       <StaleNotice query={query} />

@@ -3,17 +3,17 @@ import {useState} from 'react';
 import {Button, DropdownChip, EmptyState, icons, Row, Screen, Text} from '../../components';
 import {routes} from '../../constants/routes';
 import {workerStrings as strings} from '../../constants/strings/workers';
-import {toOptions} from '../../constants/strings/options';
 import {tw} from '../../constants/theme';
 import {formatMonth} from '../../domain/dates';
 import {sortWorkers} from '../../domain/figures';
 import {useQuery} from '../../hooks/useQuery';
 import {useStores} from '../../hooks/useStores';
+import {createOptions} from '../shared/options';
 import {QueryList} from '../shared/QueryList';
 import {InviteSheet, PendingInvites} from './PendingInvites';
 import {WorkerCard} from './WorkerCard';
 
-const ORDER_OPTIONS = toOptions(strings.orders);
+const ORDER_OPTIONS = createOptions(strings.orders);
 
 export const WorkersScreen = observer(function WorkersScreen({navigation}) {
   const {office, clock} = useStores();
