@@ -32,10 +32,14 @@ export function getBandFilter(band) {
 export function filterOpenAgreements(agreements, filter, today) {
   return agreements
     .filter(isAgreementOpen)
-    .map(agreement => ({agreement, summary: summarizeAgreement(agreement, today)}))
+    .map(agreement => ({
+      agreement,
+      summary: summarizeAgreement(agreement, today),
+    }))
     .filter(({summary}) => FILTERS[filter](summary))
     .sort(
       ({summary: first}, {summary: second}) =>
-        second.daysLate - first.daysLate || second.balancePesewas - first.balancePesewas,
+        second.daysLate - first.daysLate ||
+        second.balancePesewas - first.balancePesewas,
     );
 }

@@ -8,7 +8,10 @@ const DATE_FIELDS = ['from', 'to'];
 
 // For example, `cashPricePesewas` becomes `Cash price`.
 function getFieldLabel(field) {
-  const words = field.replace(/Pesewas$/, '').replace(/[A-Z]/g, ' $&').toLowerCase();
+  const words = field
+    .replace(/Pesewas$/, '')
+    .replace(/[A-Z]/g, ' $&')
+    .toLowerCase();
   return strings.fields[field] ?? words[0].toUpperCase() + words.slice(1);
 }
 
@@ -28,9 +31,14 @@ function formatValue(field, value) {
 /** @type {(change: Schemas['AuditChange']) => {label: string, text: string}} The change in the Admin's words. */
 export function describeAuditChange({field, oldValue, newValue}) {
   const label = getFieldLabel(field);
-  const [oldText, newText] = [oldValue, newValue].map(value => value && formatValue(field, value));
+  const [oldText, newText] = [oldValue, newValue].map(
+    value => value && formatValue(field, value),
+  );
   if (!oldText) {
     return {label, text: newText};
   }
-  return {label, text: newText ? strings.change(oldText, newText) : strings.removal(oldText)};
+  return {
+    label,
+    text: newText ? strings.change(oldText, newText) : strings.removal(oldText),
+  };
 }

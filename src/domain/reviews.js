@@ -5,11 +5,17 @@ import {formatMoney} from './money';
 
 // The server keeps these records outside the ledger until they are accepted.
 const UNAPPLIED_KINDS = ['rejected_payment', 'recorded_after_deactivation'];
-const REFUNDABLE_KINDS = [...UNAPPLIED_KINDS, 'overpayment', 'cancelled_agreement'];
+const REFUNDABLE_KINDS = [
+  ...UNAPPLIED_KINDS,
+  'overpayment',
+  'cancelled_agreement',
+];
 
 /** @type {(review: Schemas['Review']) => Schemas['ReviewResolution'][]} */
 export function listResolutions({kind, entity}) {
-  const isRefundable = REFUNDABLE_KINDS.includes(kind) && ['payment', 'agreement'].includes(entity);
+  const isRefundable =
+    REFUNDABLE_KINDS.includes(kind) &&
+    ['payment', 'agreement'].includes(entity);
   return isRefundable ? ['accept', 'refunded', 'void'] : ['accept', 'void'];
 }
 
@@ -20,7 +26,8 @@ export function explainReview(review) {
     agentName,
     reason,
     credit: creditPesewas > 0 && formatMoney(creditPesewas),
-    cause: strings.rejectionCauses[rejection?.code] ?? strings.otherRejectionCause,
+    cause:
+      strings.rejectionCauses[rejection?.code] ?? strings.otherRejectionCause,
     recordName: strings.recordNames[entity],
   });
 }
@@ -28,5 +35,8 @@ export function explainReview(review) {
 /** @type {(review: Schemas['Review'], resolution: Schemas['ReviewResolution']) => string} */
 export function explainResolution(review, resolution) {
   const isUnapplied = UNAPPLIED_KINDS.includes(review.kind);
-  return (isUnapplied && strings.unappliedEffects[resolution]) || strings.resolutions[resolution].effect;
+  return (
+    (isUnapplied && strings.unappliedEffects[resolution]) ||
+    strings.resolutions[resolution].effect
+  );
 }

@@ -11,6 +11,7 @@ export const activityStrings = {
   promise: date => `Promise for ${date}`,
   cancelled: 'cancelled',
   emptyTitle: 'No activity yet.',
-  emptyMessage: 'Sales, payments and visits appear here as your workers record them.',
+  emptyMessage:
+    'Sales, payments and visits appear here as your workers record them.',
   noPaymentsTitle: 'No payments in this period.',
 };

@@ -22,7 +22,10 @@ export const adminHomeStrings = {
     title: 'Get started',
     progress: (count, total) => `${count} of ${total} done`,
     done: 'Done',
-    product: {title: 'Add a product', subtitle: 'What you sell, with its cash price'},
+    product: {
+      title: 'Add a product',
+      subtitle: 'What you sell, with its cash price',
+    },
     worker: {title: 'Invite a worker', subtitle: 'They join with a code'},
     sale: {
       title: 'Import or record a sale',

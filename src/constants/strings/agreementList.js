@@ -29,5 +29,6 @@ export const agreementListStrings = {
   newCollector: 'New collector',
   collectorRequired: 'Choose a collector.',
   pastPayments: 'Past payments stay with whoever received them.',
-  reassigned: (count, name) => `${name} now collects ${formatCount(count, 'agreement')}`,
+  reassigned: (count, name) =>
+    `${name} now collects ${formatCount(count, 'agreement')}`,
 };

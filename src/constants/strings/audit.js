@@ -6,7 +6,8 @@ import {reviewStrings} from './review';
 export const auditStrings = {
   title: 'Audit log',
   emptyTitle: 'No changes yet.',
-  emptyMessage: 'Voids, cancellations, edits and exports are kept here with who made them. No one can change this log.',
+  emptyMessage:
+    'Voids, cancellations, edits and exports are kept here with who made them. No one can change this log.',
   actions: {
     payment_voided: 'Payment voided',
     agreement_cancelled: 'Agreement cancelled',

@@ -5,11 +5,21 @@ export const importStrings = {
   introTitle: 'Bring in your running agreements',
   introMessage: 'From an Excel or CSV file of up to 10 MB and 10,000 rows.',
   steps: [
-    {title: 'One row for each agreement', subtitle: 'Use your own sheet or start from the template.'},
-    {title: 'Kakra checks the file', subtitle: 'You see the totals and any problems first.'},
-    {title: 'You confirm the import', subtitle: 'Missing customers and products are added.'},
+    {
+      title: 'One row for each agreement',
+      subtitle: 'Use your own sheet or start from the template.',
+    },
+    {
+      title: 'Kakra checks the file',
+      subtitle: 'You see the totals and any problems first.',
+    },
+    {
+      title: 'You confirm the import',
+      subtitle: 'Missing customers and products are added.',
+    },
   ],
-  paperBook: 'Using a paper book? Record a sale and switch on “Existing agreement”.',
+  paperBook:
+    'Using a paper book? Record a sale and switch on “Existing agreement”.',
   template: 'Get the template',
   chooseFile: 'Choose a file',
   chooseAnotherFile: 'Choose another file',
@@ -17,13 +27,16 @@ export const importStrings = {
   uploading: percent => `Sending the file, ${percent}%`,
   stages: {checking: 'Checking every row…', importing: 'Importing…'},
   keepOpen: 'Keep Kakra open. Nothing is saved unless every row is.',
-  tooLarge: 'This file is too large. Split it into files of up to 10 MB and 10,000 rows.',
+  tooLarge:
+    'This file is too large. Split it into files of up to 10 MB and 10,000 rows.',
   ready: 'The file is ready. Nothing has been saved yet.',
   nothingNew: 'Every agreement in this file is already in Kakra.',
-  problems: count => `${formatCount(count, 'problem')} found. Nothing was imported. Fix the file and choose it again.`,
+  problems: count =>
+    `${formatCount(count, 'problem')} found. Nothing was imported. Fix the file and choose it again.`,
   problemsTitle: 'Problems',
   firstProblems: (shownCount, count) => `First ${shownCount} of ${count}`,
-  problemLocation: (row, column) => [row > 0 && `Row ${row}`, column].filter(Boolean).join(' · ') || 'The file',
+  problemLocation: (row, column) =>
+    [row > 0 && `Row ${row}`, column].filter(Boolean).join(' · ') || 'The file',
   created: 'New agreements',
   skipped: 'Already in Kakra',
   newCustomers: 'New customers',

@@ -10,7 +10,8 @@ export const reportStrings = {
   ageingHint: 'An agreement is counted by its oldest unpaid instalment.',
   bandShare: name => `${name}, share of the total overdue`,
   noArrearsTitle: 'Nothing is overdue.',
-  noArrearsMessage: 'Late instalments appear here, grouped by how late they are.',
+  noArrearsMessage:
+    'Late instalments appear here, grouped by how late they are.',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
   wholeFirm: 'Whole firm',
@@ -27,10 +28,14 @@ export const reportStrings = {
 };
 
 export const exportStrings = {
-  introduction: 'Files open in your share sheet, to save or send. Each export is noted in the audit log.',
+  introduction:
+    'Files open in your share sheet, to save or send. Each export is noted in the audit log.',
   files: {
     payments: {label: 'Payments', detail: 'Every receipt between two dates'},
-    agreements: {label: 'Agreements', detail: 'Terms, balances and arrears today'},
+    agreements: {
+      label: 'Agreements',
+      detail: 'Terms, balances and arrears today',
+    },
     customers: {label: 'Customers', detail: 'Names, phones and addresses'},
     'month-summary': {label: 'Month summary', detail: 'Totals by agent'},
   },

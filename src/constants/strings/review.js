@@ -71,7 +71,8 @@ export const reviewStrings = {
     void: {
       label: 'Void',
       outcome: 'Voided',
-      effect: 'The payment stops counting and the balance goes back up. This cannot be undone.',
+      effect:
+        'The payment stops counting and the balance goes back up. This cannot be undone.',
     },
   },
   unappliedEffects: {

@@ -20,7 +20,8 @@ export const workerStrings = {
   onTime: 'on time',
   openTasks: count => (count === 1 ? 'open task' : 'open tasks'),
   emptyTitle: 'No workers yet.',
-  emptyMessage: 'Invite the people who sell and collect for you. Each joins on their own phone with a code.',
+  emptyMessage:
+    'Invite the people who sell and collect for you. Each joins on their own phone with a code.',
   inviteWorker: 'Invite a worker',
 
   detailTitle: 'Worker',
@@ -29,7 +30,8 @@ export const workerStrings = {
   onTimePeriod: 'Last 90 days',
   cashHeld: 'Cash held',
   cashCaption: 'Not yet handed in',
-  stillCollecting: count => `${formatCount(count, 'open agreement')} with no active collector.`,
+  stillCollecting: count =>
+    `${formatCount(count, 'open agreement')} with no active collector.`,
   reassign: 'Reassign',
   tasks: 'Tasks',
   assignTask: 'Assign a task',
@@ -68,7 +70,8 @@ export const accessStrings = {
   makeWorker: {
     action: 'Make a worker',
     title: 'Make a worker?',
-    message: name => `${name} will sell and collect, and no longer see the firm’s figures.`,
+    message: name =>
+      `${name} will sell and collect, and no longer see the firm’s figures.`,
     confirm: 'Make worker',
     done: 'Role changed',
   },
@@ -85,7 +88,8 @@ export const accessStrings = {
     message: name =>
       `${name} is signed out at the next sync. Anything recorded before now still reaches you.`,
     cashHeld: (name, amount) => `${name} still holds ${amount} in cash.`,
-    collector: count => `Who takes over ${formatCount(count, 'open agreement')}?`,
+    collector: count =>
+      `Who takes over ${formatCount(count, 'open agreement')}?`,
     decideLater: 'Decide later',
     confirm: 'Deactivate',
     done: 'Worker deactivated',
@@ -94,7 +98,8 @@ export const accessStrings = {
 
 export const inviteStrings = {
   title: 'Invite a worker',
-  introduction: 'You get a code to pass on. They enter it in Kakra on their own phone and choose a password.',
+  introduction:
+    'You get a code to pass on. They enter it in Kakra on their own phone and choose a password.',
   login: 'Their email or phone',
   loginHint: 'They will sign in with this.',
   role: 'Role',

@@ -10,7 +10,12 @@ import {agreementListStrings} from '../../constants/strings/agreementList';
 import {firmStrings} from '../../constants/strings/firm';
 import {reviewStrings} from '../../constants/strings/review';
 import {validationStrings} from '../../constants/strings/validation';
-import {createAmountField, createIntegerField, createPhoneField, createTextField} from './fields';
+import {
+  createAmountField,
+  createIntegerField,
+  createPhoneField,
+  createTextField,
+} from './fields';
 
 export const collectorSchema = object({
   collectorId: string().required(agreementListStrings.collectorRequired),
@@ -22,7 +27,9 @@ export const resolutionSchema = object({
 });
 
 export const cashCountSchema = object({
-  countedPesewas: createAmountField().required(validationStrings.amountRequired),
+  countedPesewas: createAmountField().required(
+    validationStrings.amountRequired,
+  ),
 });
 
 export const firmSchema = object({

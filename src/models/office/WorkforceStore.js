@@ -19,7 +19,9 @@ export class WorkforceStore {
 
   /** @param {{login: string, role: string}} invite login is an email or a phone number, as typed. */
   createInvite({login, role}) {
-    const contact = login.includes('@') ? {email: login} : {phone: normalizePhone(login)};
+    const contact = login.includes('@')
+      ? {email: login}
+      : {phone: normalizePhone(login)};
     return this.queries.sendChange(client =>
       invitesApi.createInvite(client, {...contact, role}),
     );

@@ -1,7 +1,15 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useCallback, useState} from 'react';
-import {Badge, DropdownChip, EmptyState, icons, NoResults, Row, Screen} from '../../components';
+import {
+  Badge,
+  DropdownChip,
+  EmptyState,
+  icons,
+  NoResults,
+  Row,
+  Screen,
+} from '../../components';
 import {activityStrings as strings} from '../../constants/strings/activity';
 import {useQuery} from '../../hooks/useQuery';
 import {useStores} from '../../hooks/useStores';
@@ -41,7 +49,9 @@ export const ActivityScreen = observer(function ActivityScreen() {
         sync.isOnline && !hasFailed ? (
           <Badge label={strings.live} tone="success" icon={icons.activity} />
         ) : (
-          <Badge label={sync.isOnline ? strings.reconnecting : strings.offline} />
+          <Badge
+            label={sync.isOnline ? strings.reconnecting : strings.offline}
+          />
         )
       }
       banner={
@@ -52,7 +62,10 @@ export const ActivityScreen = observer(function ActivityScreen() {
             value={type}
             onChange={value => setFilter({agent, type: value})}
           />
-          <AgentFilter value={agent} onChange={value => setFilter({type, agent: value})} />
+          <AgentFilter
+            value={agent}
+            onChange={value => setFilter({type, agent: value})}
+          />
         </Row>
       }>
       <FeedList
@@ -63,7 +76,11 @@ export const ActivityScreen = observer(function ActivityScreen() {
           type || agent ? (
             <NoResults onClear={() => setFilter({})} />
           ) : (
-            <EmptyState icon={icons.activity} title={strings.emptyTitle} message={strings.emptyMessage} />
+            <EmptyState
+              icon={icons.activity}
+              title={strings.emptyTitle}
+              message={strings.emptyMessage}
+            />
           )
         }
       />

@@ -67,9 +67,16 @@ export const FeedRow = memo(function FeedRow({item}) {
       title={item.customerName}
       subtitle={`${describeEvent(item)} · ${item.agentName}`}
       footer={
-        reviewKind && !isVoided && <Badge label={reviewStrings.kinds[reviewKind]} tone="warning" />
+        reviewKind &&
+        !isVoided && (
+          <Badge label={reviewStrings.kinds[reviewKind]} tone="warning" />
+        )
       }
-      value={amountPesewas !== undefined && <Amount pesewas={amountPesewas} isVoided={isVoided} />}
+      value={
+        amountPesewas !== undefined && (
+          <Amount pesewas={amountPesewas} isVoided={isVoided} />
+        )
+      }
       caption={renderCaption(item)}
       onPress={openRecord}
     />

@@ -1,5 +1,13 @@
 import {observer} from 'mobx-react-lite';
-import {Amount, Card, EmptyState, icons, Screen, Skeleton, Text} from '../../components';
+import {
+  Amount,
+  Card,
+  EmptyState,
+  icons,
+  Screen,
+  Skeleton,
+  Text,
+} from '../../components';
 import {activityStrings as strings} from '../../constants/strings/activity';
 import {officeStrings} from '../../constants/strings/office';
 import {tw} from '../../constants/theme';
@@ -8,7 +16,10 @@ import {useQuery} from '../../hooks/useQuery';
 import {useStores} from '../../hooks/useStores';
 import {FeedList} from './FeedList';
 
-export const PaymentListScreen = observer(function PaymentListScreen({navigation, route}) {
+export const PaymentListScreen = observer(function PaymentListScreen({
+  navigation,
+  route,
+}) {
   const {title, from, to, agentId} = route.params;
   const {office, users, clock} = useStores();
   const filter = {from, to, agent: agentId};
@@ -28,14 +39,19 @@ export const PaymentListScreen = observer(function PaymentListScreen({navigation
                 {`${formatDateRange(filter, clock.today)} · ${agentName}`}
               </Text>
               {analytics.data ? (
-                <Amount size="title" pesewas={analytics.data.collectedInPeriodPesewas} />
+                <Amount
+                  size="title"
+                  pesewas={analytics.data.collectedInPeriodPesewas}
+                />
               ) : (
                 <Skeleton width="50%" height={31} />
               )}
             </Card>
           )
         }
-        emptyState={<EmptyState icon={icons.payment} title={strings.noPaymentsTitle} />}
+        emptyState={
+          <EmptyState icon={icons.payment} title={strings.noPaymentsTitle} />
+        }
       />
     </Screen>
   );

@@ -1,6 +1,14 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {Avatar, CardSkeleton, Columns, Row, ScalePressable, Screen, Skeleton} from '../../components';
+import {
+  Avatar,
+  CardSkeleton,
+  Columns,
+  Row,
+  ScalePressable,
+  Screen,
+  Skeleton,
+} from '../../components';
 import {routes} from '../../constants/routes';
 import {adminHomeStrings as strings} from '../../constants/strings/adminHome';
 import {tw} from '../../constants/theme';
@@ -57,7 +65,10 @@ export const AdminHomeScreen = observer(function AdminHomeScreen({navigation}) {
       {analytics ? (
         <TodayCard {...figureProps} agentName={users.getName(agentId)} />
       ) : (
-        <QueryPlaceholder query={query} skeleton={<Skeleton height={137} radius={20} />} />
+        <QueryPlaceholder
+          query={query}
+          skeleton={<Skeleton height={137} radius={20} />}
+        />
       )}
       {!isNewFirm && <OfficeTiles analytics={analytics} />}
       {analytics && <FigureCards {...figureProps} hasCaptions={!isNewFirm} />}

@@ -22,7 +22,12 @@ export function TodayCard({analytics, agentId, agentName, today}) {
           strings.deposits(formatAmount(depositsTodayPesewas)),
       ]}
       onPress={() =>
-        navigation.navigate(routes.PaymentList, {title, from: today, to: today, agentId})
+        navigation.navigate(routes.PaymentList, {
+          title,
+          from: today,
+          to: today,
+          agentId,
+        })
       }
     />
   );
@@ -53,13 +58,19 @@ export function FigureCards({analytics, agentId, today, hasCaptions = true}) {
         <StatCard
           label={strings.collectedThisMonth}
           pesewas={analytics.collectedThisMonthPesewas}
-          caption={hasCaptions && strings.paymentCount(analytics.paymentsThisMonthCount)}
+          caption={
+            hasCaptions &&
+            strings.paymentCount(analytics.paymentsThisMonthCount)
+          }
           onPress={openMonthPayments}
         />
         <StatCard
           label={strings.outstanding}
           pesewas={analytics.outstandingPesewas}
-          caption={hasCaptions && strings.overdue(formatAmount(analytics.arrearsPesewas))}
+          caption={
+            hasCaptions &&
+            strings.overdue(formatAmount(analytics.arrearsPesewas))
+          }
           onPress={() => openAgreements('open')}
         />
       </Columns>
@@ -67,13 +78,18 @@ export function FigureCards({analytics, agentId, today, hasCaptions = true}) {
         <StatCard
           label={strings.delinquencyRate}
           value={formatRate(analytics.delinquencyRate, 1)}
-          caption={hasCaptions && strings.delinquentShare(delinquentAgreementCount, openCount)}
+          caption={
+            hasCaptions &&
+            strings.delinquentShare(delinquentAgreementCount, openCount)
+          }
           onPress={() => openAgreements('delinquent')}
         />
         <StatCard
           label={strings.activeAgreements}
           value={String(activeAgreementCount)}
-          caption={hasCaptions && strings.newThisMonth(analytics.salesThisMonthCount)}
+          caption={
+            hasCaptions && strings.newThisMonth(analytics.salesThisMonthCount)
+          }
           onPress={() => openAgreements('active')}
         />
       </Columns>

@@ -1,6 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {Badge, Card, EmptyState, icons, IconTile, ListRow, SectionHeader} from '../../components';
+import {
+  Badge,
+  Card,
+  EmptyState,
+  icons,
+  IconTile,
+  ListRow,
+  SectionHeader,
+} from '../../components';
 import {routes} from '../../constants/routes';
 import {adminHomeStrings as strings} from '../../constants/strings/adminHome';
 import {useQuery} from '../../hooks/useQuery';
@@ -35,8 +43,14 @@ export const NewFirmGuide = observer(function NewFirmGuide() {
         icon={icons.chart}
         title={strings.emptyTitle}
         actions={[
-          {label: strings.inviteWorkers, onPress: () => navigation.navigate(routes.Invite)},
-          {label: strings.recordSale, onPress: () => navigation.navigate(routes.NewSale)},
+          {
+            label: strings.inviteWorkers,
+            onPress: () => navigation.navigate(routes.Invite),
+          },
+          {
+            label: strings.recordSale,
+            onPress: () => navigation.navigate(routes.NewSale),
+          },
         ]}
       />
       <SectionHeader
@@ -50,7 +64,10 @@ export const NewFirmGuide = observer(function NewFirmGuide() {
             title={title}
             subtitle={subtitle}
             leading={
-              <IconTile icon={isDone ? icons.success : icon} tone={isDone ? 'success' : 'info'} />
+              <IconTile
+                icon={isDone ? icons.success : icon}
+                tone={isDone ? 'success' : 'info'}
+              />
             }
             caption={isDone && <Badge label={checklist.done} tone="success" />}
             hasChevron={!isDone}

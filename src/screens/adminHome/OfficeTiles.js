@@ -8,8 +8,18 @@ const strings = adminHomeStrings.tiles;
 export function OfficeTiles({analytics}) {
   const navigation = useNavigation();
   const tiles = [
-    {route: routes.Tasks, label: strings.tasks, icon: icons.tasks, tone: 'info'},
-    {route: routes.Products, label: strings.products, icon: icons.product, tone: 'indigo'},
+    {
+      route: routes.Tasks,
+      label: strings.tasks,
+      icon: icons.tasks,
+      tone: 'info',
+    },
+    {
+      route: routes.Products,
+      label: strings.products,
+      icon: icons.product,
+      tone: 'indigo',
+    },
     {
       route: routes.Cash,
       label: strings.cash,

@@ -54,11 +54,16 @@ export function PeriodFilter({period, today, onChange}) {
         title={strings.title}
         options={OPTIONS}
         value={isCustom ? CUSTOM : period}
-        onChange={value => (value === CUSTOM ? dateSheet.open() : onChange(value))}
+        onChange={value =>
+          value === CUSTOM ? dateSheet.open() : onChange(value)
+        }
         isOpen={optionSheet.isOpen}
         onClose={optionSheet.close}
       />
-      <Sheet title={strings.custom} isOpen={dateSheet.isOpen} onClose={dateSheet.close}>
+      <Sheet
+        title={strings.custom}
+        isOpen={dateSheet.isOpen}
+        onClose={dateSheet.close}>
         <DateRangeForm range={range} onSubmit={applyRange} />
       </Sheet>
     </>

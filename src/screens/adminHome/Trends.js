@@ -15,12 +15,20 @@ export function Trends({analytics, range, agentId, today}) {
       <Card isList>
         <ListRow
           title={title}
-          value={<Amount pesewas={analytics.collectedInPeriodPesewas} hasCurrency />}
+          value={
+            <Amount pesewas={analytics.collectedInPeriodPesewas} hasCurrency />
+          }
           hasChevron
-          onPress={() => navigation.navigate(routes.PaymentList, {...range, title, agentId})}
+          onPress={() =>
+            navigation.navigate(routes.PaymentList, {...range, title, agentId})
+          }
         />
       </Card>
-      <CollectionsChart weeks={analytics.weeklyCollections} range={range} today={today} />
+      <CollectionsChart
+        weeks={analytics.weeklyCollections}
+        range={range}
+        today={today}
+      />
       <DelinquencyChart trend={analytics.delinquencyTrend} today={today} />
       <ForecastChart analytics={analytics} />
     </>

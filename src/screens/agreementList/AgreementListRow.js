@@ -4,7 +4,12 @@ import {agreementListStrings as strings} from '../../constants/strings/agreement
 import {useStores} from '../../hooks/useStores';
 
 /** isSelected is undefined outside selection mode. */
-export const AgreementListRow = observer(function AgreementListRow({agreement, isSelected, onPress, onLongPress}) {
+export const AgreementListRow = observer(function AgreementListRow({
+  agreement,
+  isSelected,
+  onPress,
+  onLongPress,
+}) {
   const {agreements, customers, users} = useStores();
   const customerName = customers.getById(agreement.customerId)?.fullName;
   const {balancePesewas, daysLate, status} = agreements.getSummary(agreement);
@@ -12,7 +17,13 @@ export const AgreementListRow = observer(function AgreementListRow({agreement, i
 
   return (
     <ListRow
-      leading={isSelected === undefined ? <Avatar name={customerName} /> : <Checkbox isChecked={isSelected} />}
+      leading={
+        isSelected === undefined ? (
+          <Avatar name={customerName} />
+        ) : (
+          <Checkbox isChecked={isSelected} />
+        )
+      }
       title={customerName}
       subtitle={`${agreement.productName} · ${users.getName(agreement.collectorId)}`}
       value={<Amount pesewas={balancePesewas} />}

@@ -1,7 +1,19 @@
 import {computed} from 'mobx';
 import {observer} from 'mobx-react-lite';
 import {useCallback, useMemo, useState} from 'react';
-import {CardList, Columns, DropdownChip, EmptyState, icons, ListSkeleton, NoResults, Row, Screen, SectionHeader, StatCard} from '../../components';
+import {
+  CardList,
+  Columns,
+  DropdownChip,
+  EmptyState,
+  icons,
+  ListSkeleton,
+  NoResults,
+  Row,
+  Screen,
+  SectionHeader,
+  StatCard,
+} from '../../components';
 import {routes} from '../../constants/routes';
 import {agreementListStrings as strings} from '../../constants/strings/agreementList';
 import {filterOpenAgreements} from '../../domain/agreementFilters';
@@ -21,7 +33,9 @@ function useAgreementEntries(filter, collectorId) {
     () =>
       computed(() =>
         filterOpenAgreements(
-          collectorId ? agreements.listByCollector(collectorId) : agreements.all,
+          collectorId
+            ? agreements.listByCollector(collectorId)
+            : agreements.all,
           filter,
           clock.today,
         ),
@@ -42,8 +56,14 @@ function Totals({entries, onSelect}) {
   return (
     <>
       <Columns>
-        <StatCard label={strings.balance} pesewas={sumField('balancePesewas')} />
-        <StatCard label={strings.overdue} pesewas={sumField('arrearsPesewas')} />
+        <StatCard
+          label={strings.balance}
+          pesewas={sumField('balancePesewas')}
+        />
+        <StatCard
+          label={strings.overdue}
+          pesewas={sumField('arrearsPesewas')}
+        />
       </Columns>
       <SectionHeader
         title={strings.count(entries.length)}
@@ -54,22 +74,36 @@ function Totals({entries, onSelect}) {
   );
 }
 
-export const AgreementListScreen = observer(function AgreementListScreen({navigation, route}) {
+export const AgreementListScreen = observer(function AgreementListScreen({
+  navigation,
+  route,
+}) {
   const {filter, collectorId} = route.params;
   const {sync} = useStores();
   const entries = useAgreementEntries(filter, collectorId);
   const [selectedIds, setSelectedIds] = useState(null);
   const isSelecting = selectedIds !== null;
-  const toggleAgreement = useCallback(id => setSelectedIds(ids => toggleId(ids, id)), []);
+  const toggleAgreement = useCallback(
+    id => setSelectedIds(ids => toggleId(ids, id)),
+    [],
+  );
   const openAgreement = useCallback(
     agreementId => navigation.navigate(routes.Agreement, {agreementId}),
     [navigation],
   );
   const emptyState =
     filter === 'open' && !collectorId ? (
-      <EmptyState icon={icons.document} title={strings.emptyTitle} message={strings.emptyMessage} />
+      <EmptyState
+        icon={icons.document}
+        title={strings.emptyTitle}
+        message={strings.emptyMessage}
+      />
     ) : (
-      <NoResults onClear={() => navigation.setParams({filter: 'open', collectorId: undefined})} />
+      <NoResults
+        onClear={() =>
+          navigation.setParams({filter: 'open', collectorId: undefined})
+        }
+      />
     );
 
   return (
@@ -86,7 +120,10 @@ export const AgreementListScreen = observer(function AgreementListScreen({naviga
               value={filter}
               onChange={value => navigation.setParams({filter: value})}
             />
-            <AgentFilter value={collectorId} onChange={value => navigation.setParams({collectorId: value})} />
+            <AgentFilter
+              value={collectorId}
+              onChange={value => navigation.setParams({collectorId: value})}
+            />
           </Row>
           <SyncBanner />
         </>
@@ -115,7 +152,10 @@ export const AgreementListScreen = observer(function AgreementListScreen({naviga
         )}
         header={
           entries.length > 0 && (
-            <Totals entries={entries} onSelect={!isSelecting && (() => setSelectedIds(new Set()))} />
+            <Totals
+              entries={entries}
+              onSelect={!isSelecting && (() => setSelectedIds(new Set()))}
+            />
           )
         }
         emptyState={sync.hasRecords ? emptyState : <ListSkeleton />}

@@ -5,7 +5,11 @@ import {collectorSchema} from '../../domain/schemas/office';
 import {useAppForm} from '../../hooks/useAppForm';
 import {useStores} from '../../hooks/useStores';
 
-export const ReassignSheet = observer(function ReassignSheet({agreementIds, onDone, onClose}) {
+export const ReassignSheet = observer(function ReassignSheet({
+  agreementIds,
+  onDone,
+  onClose,
+}) {
   const {office, users} = useStores();
   const form = useAppForm({
     schema: collectorSchema,
@@ -13,7 +17,9 @@ export const ReassignSheet = observer(function ReassignSheet({agreementIds, onDo
     onSubmit: async ({collectorId}) => {
       await office.corrections.reassignAgreements(agreementIds, collectorId);
       onDone();
-      showToast(strings.reassigned(agreementIds.length, users.getName(collectorId)));
+      showToast(
+        strings.reassigned(agreementIds.length, users.getName(collectorId)),
+      );
     },
   });
 

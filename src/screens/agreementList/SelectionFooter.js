@@ -19,7 +19,11 @@ export function SelectionFooter({listedIds, selectedIds, onChange}) {
         onAction={() => onChange(new Set(hasAll ? [] : listedIds))}
       />
       <Columns>
-        <Button variant="secondary" label={commonStrings.cancel} onPress={() => onChange(null)} />
+        <Button
+          variant="secondary"
+          label={commonStrings.cancel}
+          onPress={() => onChange(null)}
+        />
         <OnlineButton
           label={strings.reassign}
           isDisabled={chosenIds.length === 0}

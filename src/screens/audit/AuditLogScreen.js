@@ -12,12 +12,25 @@ export const AuditLogScreen = observer(function AuditLogScreen({navigation}) {
   const query = useQuery(office.getAuditQuery());
 
   return (
-    <Screen title={strings.title} onBack={navigation.goBack} isScrollable={false}>
+    <Screen
+      title={strings.title}
+      onBack={navigation.goBack}
+      isScrollable={false}>
       <QueryList
         query={query}
-        sections={groupByDay(query.items, entry => entry.createdAt, clock.today)}
+        sections={groupByDay(
+          query.items,
+          entry => entry.createdAt,
+          clock.today,
+        )}
         renderItem={entry => <AuditRow entry={entry} />}
-        emptyState={<EmptyState icon={icons.audit} title={strings.emptyTitle} message={strings.emptyMessage} />}
+        emptyState={
+          <EmptyState
+            icon={icons.audit}
+            title={strings.emptyTitle}
+            message={strings.emptyMessage}
+          />
+        }
       />
     </Screen>
   );

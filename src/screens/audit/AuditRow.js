@@ -24,14 +24,18 @@ const TILES = {
 };
 
 export const AuditRow = memo(function AuditRow({entry}) {
-  const changes = entry.changes.map(describeAuditChange).filter(change => change.text);
+  const changes = entry.changes
+    .map(describeAuditChange)
+    .filter(change => change.text);
 
   return (
     <View accessible style={tw`flex-row gap-3 px-4 py-3`}>
       <IconTile {...TILES[entry.action]} />
       <View style={tw`flex-1 gap-0.5`}>
         <Text variant="rowTitle">{strings.actions[entry.action]}</Text>
-        {Boolean(entry.subjectName) && <Text variant="label">{entry.subjectName}</Text>}
+        {Boolean(entry.subjectName) && (
+          <Text variant="label">{entry.subjectName}</Text>
+        )}
         {changes.map(({label, text}) => (
           <Text key={label} variant="secondary">
             {`${label}: `}

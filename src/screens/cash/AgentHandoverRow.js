@@ -20,7 +20,10 @@ function DifferenceBadge({handover}) {
   );
 }
 
-export const AgentHandoverRow = observer(function AgentHandoverRow({handover, onCount}) {
+export const AgentHandoverRow = observer(function AgentHandoverRow({
+  handover,
+  onCount,
+}) {
   const {users, clock, sync} = useStores();
   const rowProps = {
     title: users.getName(handover.agentId),
@@ -43,7 +46,13 @@ export const AgentHandoverRow = observer(function AgentHandoverRow({handover, on
       {...rowProps}
       leading={<IconTile icon={icons.clock} tone="warning" />}
       value={<Amount pesewas={handover.declaredPesewas} />}
-      caption={canCount ? <Badge label={strings.count} tone="info" /> : commonStrings.needsInternet}
+      caption={
+        canCount ? (
+          <Badge label={strings.count} tone="info" />
+        ) : (
+          commonStrings.needsInternet
+        )
+      }
       hasChevron={canCount}
       onPress={canCount ? () => onCount(handover) : undefined}
     />

@@ -11,9 +11,15 @@ export const CashBalanceRow = memo(function CashBalanceRow({balance, now}) {
 
   return (
     <ListRow
-      leading={<Avatar name={balance.name} tone={isActive ? undefined : 'neutral'} />}
+      leading={
+        <Avatar name={balance.name} tone={isActive ? undefined : 'neutral'} />
+      }
       title={balance.name}
-      subtitle={isActive ? describeLastSync(balance, now) : officeStrings.userStatuses.deactivated}
+      subtitle={
+        isActive
+          ? describeLastSync(balance, now)
+          : officeStrings.userStatuses.deactivated
+      }
       value={<Amount pesewas={balance.cashHeldPesewas} />}
       onPress={() => navigation.push(routes.Cash, {userId: balance.userId})}
     />

@@ -1,6 +1,16 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {AmountCard, Card, CardList, CardSkeleton, DetailRow, Amount, EmptyState, icons, Screen} from '../../components';
+import {
+  AmountCard,
+  Card,
+  CardList,
+  CardSkeleton,
+  DetailRow,
+  Amount,
+  EmptyState,
+  icons,
+  Screen,
+} from '../../components';
 import {cashStrings as strings} from '../../constants/strings/cash';
 import {sumAmounts} from '../../domain/money';
 import {useQuery} from '../../hooks/useQuery';
@@ -16,10 +26,20 @@ function CashTotals({balances, label, tag}) {
 
   return (
     <>
-      <AmountCard label={label} pesewas={sumField('cashHeldPesewas')} tags={[tag]} />
+      <AmountCard
+        label={label}
+        pesewas={sumField('cashHeldPesewas')}
+        tags={[tag]}
+      />
       <Card>
-        <DetailRow label={strings.momoToday} value={<Amount pesewas={sumField('momoTodayPesewas')} />} />
-        <DetailRow label={strings.momoThisMonth} value={<Amount pesewas={sumField('momoThisMonthPesewas')} />} />
+        <DetailRow
+          label={strings.momoToday}
+          value={<Amount pesewas={sumField('momoTodayPesewas')} />}
+        />
+        <DetailRow
+          label={strings.momoThisMonth}
+          value={<Amount pesewas={sumField('momoThisMonthPesewas')} />}
+        />
       </Card>
     </>
   );
@@ -27,7 +47,9 @@ function CashTotals({balances, label, tag}) {
 
 function listCashHolders(balances) {
   return balances
-    .filter(balance => balance.status === 'active' || balance.cashHeldPesewas !== 0)
+    .filter(
+      balance => balance.status === 'active' || balance.cashHeldPesewas !== 0,
+    )
     .sort((first, second) => second.cashHeldPesewas - first.cashHeldPesewas);
 }
 
@@ -43,15 +65,34 @@ export const CashScreen = observer(function CashScreen({navigation, route}) {
   const unconfirmed = handovers.filter(handover => !handover.confirmedAt);
   const sections = [
     {key: 'unconfirmed', title: strings.unconfirmed, items: unconfirmed},
-    {key: 'agents', title: strings.agents, items: userId ? [] : listCashHolders(balances)},
-    {key: 'confirmed', title: strings.confirmed, items: handovers.filter(handover => handover.confirmedAt)},
+    {
+      key: 'agents',
+      title: strings.agents,
+      items: userId ? [] : listCashHolders(balances),
+    },
+    {
+      key: 'confirmed',
+      title: strings.confirmed,
+      items: handovers.filter(handover => handover.confirmedAt),
+    },
   ];
   const totalsProps = agent
-    ? {balances: [agent], label: strings.heldBy(agent.name), tag: describeLastSync(agent, query.fetchedAt)}
-    : {balances, label: strings.totalHeld, tag: strings.waitingCount(unconfirmed.length)};
+    ? {
+        balances: [agent],
+        label: strings.heldBy(agent.name),
+        tag: describeLastSync(agent, query.fetchedAt),
+      }
+    : {
+        balances,
+        label: strings.totalHeld,
+        tag: strings.waitingCount(unconfirmed.length),
+      };
 
   return (
-    <Screen title={strings.title} onBack={navigation.goBack} isScrollable={false}>
+    <Screen
+      title={strings.title}
+      onBack={navigation.goBack}
+      isScrollable={false}>
       <CardList
         sections={sections}
         keyExtractor={item => item.id ?? item.userId}
@@ -68,18 +109,32 @@ export const CashScreen = observer(function CashScreen({navigation, route}) {
             {query.data ? (
               <CashTotals {...totalsProps} />
             ) : (
-              <QueryPlaceholder query={query} skeleton={<CardSkeleton height={220} />} />
+              <QueryPlaceholder
+                query={query}
+                skeleton={<CardSkeleton height={220} />}
+              />
             )}
           </>
         }
         footer={
-          query.data && handovers.length === 0 && (
-            <EmptyState icon={icons.cash} tone="success" title={strings.noHandoversTitle} message={strings.noHandoversMessage} />
+          query.data &&
+          handovers.length === 0 && (
+            <EmptyState
+              icon={icons.cash}
+              tone="success"
+              title={strings.noHandoversTitle}
+              message={strings.noHandoversMessage}
+            />
           )
         }
         onRefresh={office.queries.refreshAll}
       />
-      {countedHandover && <CountSheet handover={countedHandover} onClose={() => setCountedHandover(null)} />}
+      {countedHandover && (
+        <CountSheet
+          handover={countedHandover}
+          onClose={() => setCountedHandover(null)}
+        />
+      )}
     </Screen>
   );
 });

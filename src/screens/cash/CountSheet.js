@@ -1,5 +1,11 @@
 import {useWatch} from 'react-hook-form';
-import {AmountField, ConfirmSheet, Notice, showToast, Text} from '../../components';
+import {
+  AmountField,
+  ConfirmSheet,
+  Notice,
+  showToast,
+  Text,
+} from '../../components';
 import {cashStrings as strings} from '../../constants/strings/cash';
 import {formatMoney, parseAmount} from '../../domain/money';
 import {cashCountSchema} from '../../domain/schemas/office';
@@ -10,9 +16,12 @@ function DifferenceNotice({differencePesewas, agentName}) {
   if (differencePesewas === 0) {
     return <Notice tone="success" message={strings.matches} />;
   }
-  const describeDifference = differencePesewas < 0 ? strings.short : strings.over;
+  const describeDifference =
+    differencePesewas < 0 ? strings.short : strings.over;
   const amount = formatMoney(Math.abs(differencePesewas));
-  return <Notice tone="warning" message={describeDifference(amount, agentName)} />;
+  return (
+    <Notice tone="warning" message={describeDifference(amount, agentName)} />
+  );
 }
 
 export function CountSheet({handover, onClose}) {
@@ -28,22 +37,37 @@ export function CountSheet({handover, onClose}) {
       showToast(strings.done);
     },
   });
-  const countedPesewas = parseAmount(useWatch({control: form.control, name: 'countedPesewas'}));
+  const countedPesewas = parseAmount(
+    useWatch({control: form.control, name: 'countedPesewas'}),
+  );
 
   return (
     <ConfirmSheet
       isOpen
       title={strings.confirmTitle}
-      message={strings.confirmMessage(agentName, formatMoney(handover.declaredPesewas))}
+      message={strings.confirmMessage(
+        agentName,
+        formatMoney(handover.declaredPesewas),
+      )}
       confirmLabel={strings.confirm}
       isLoading={form.isSaving}
       errorMessage={form.errorMessage}
       onConfirm={form.submit}
       onClose={onClose}>
-      {Boolean(handover.note) && <Text variant="secondary">{strings.note(handover.note)}</Text>}
-      <AmountField form={form} name="countedPesewas" label={strings.counted} hint={strings.isFinal} />
+      {Boolean(handover.note) && (
+        <Text variant="secondary">{strings.note(handover.note)}</Text>
+      )}
+      <AmountField
+        form={form}
+        name="countedPesewas"
+        label={strings.counted}
+        hint={strings.isFinal}
+      />
       {countedPesewas !== null && (
-        <DifferenceNotice differencePesewas={countedPesewas - handover.declaredPesewas} agentName={agentName} />
+        <DifferenceNotice
+          differencePesewas={countedPesewas - handover.declaredPesewas}
+          agentName={agentName}
+        />
       )}
     </ConfirmSheet>
   );

@@ -11,10 +11,22 @@ const BLANK_FIELDS = {phone: '', address: '', noticeText: ''};
 
 export function FirmSettingsScreen({navigation}) {
   const {office, session} = useStores();
-  const {name, phone = '', address = '', noticeText = '', graceDays} = session.firm;
+  const {
+    name,
+    phone = '',
+    address = '',
+    noticeText = '',
+    graceDays,
+  } = session.firm;
   const form = useAppForm({
     schema: firmSchema,
-    defaultValues: {name, phone, address, noticeText, graceDays: String(graceDays)},
+    defaultValues: {
+      name,
+      phone,
+      address,
+      noticeText,
+      graceDays: String(graceDays),
+    },
     onSubmit: async values => {
       await office.updateFirm({...BLANK_FIELDS, ...values});
       showToast(strings.saved);
@@ -28,9 +40,27 @@ export function FirmSettingsScreen({navigation}) {
       title={strings.title}
       onBack={navigation.goBack}
       footer={<FormFooter form={form} label={strings.save} isOnlineOnly />}>
-      <TextField form={form} name="name" label={strings.name} autoCapitalize="words" nextField="phone" />
-      <TextField form={form} name="phone" label={strings.phone} keyboardType="phone-pad" nextField="address" />
-      <TextField form={form} name="address" label={strings.address} hint={strings.addressHint} nextField="graceDays" />
+      <TextField
+        form={form}
+        name="name"
+        label={strings.name}
+        autoCapitalize="words"
+        nextField="phone"
+      />
+      <TextField
+        form={form}
+        name="phone"
+        label={strings.phone}
+        keyboardType="phone-pad"
+        nextField="address"
+      />
+      <TextField
+        form={form}
+        name="address"
+        label={strings.address}
+        hint={strings.addressHint}
+        nextField="graceDays"
+      />
       <TextField
         form={form}
         name="graceDays"
@@ -40,8 +70,16 @@ export function FirmSettingsScreen({navigation}) {
         keyboardType="number-pad"
         nextField="noticeText"
       />
-      {Number(typedGraceDays) !== graceDays && <Notice tone="warning" message={strings.graceDaysChanged} />}
-      <TextField form={form} name="noticeText" label={strings.noticeText} hint={strings.noticeTextHint} isMultiline />
+      {Number(typedGraceDays) !== graceDays && (
+        <Notice tone="warning" message={strings.graceDaysChanged} />
+      )}
+      <TextField
+        form={form}
+        name="noticeText"
+        label={strings.noticeText}
+        hint={strings.noticeTextHint}
+        isMultiline
+      />
       <DiscardGuard form={form} />
     </Screen>
   );

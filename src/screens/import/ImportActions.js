@@ -15,19 +15,38 @@ export const ImportActions = observer(function ImportActions() {
   const {imports, documents} = useStores().office;
   const {stage, file, result, error} = imports;
   const picking = useSubmit(() => imports.pickFile(), {showsToast: true});
-  const template = useSubmit(() => documents.shareImportTemplate(), {showsToast: true});
-  const canImport = stage === 'checked' && result.errorCount === 0 && result.createdCount > 0;
-  const canCheckAgain = stage === 'idle' && error && !FILE_ERROR_CODES.includes(error.code);
+  const template = useSubmit(() => documents.shareImportTemplate(), {
+    showsToast: true,
+  });
+  const canImport =
+    stage === 'checked' && result.errorCount === 0 && result.createdCount > 0;
+  const canCheckAgain =
+    stage === 'idle' && error && !FILE_ERROR_CODES.includes(error.code);
 
   if (stage === 'imported') {
     return (
-      <Button label={strings.seeAgreements} onPress={() => navigation.replace(routes.AgreementList, {filter: 'open'})} />
+      <Button
+        label={strings.seeAgreements}
+        onPress={() =>
+          navigation.replace(routes.AgreementList, {filter: 'open'})
+        }
+      />
     );
   }
   return (
     <>
-      {canImport && <OnlineButton label={strings.confirm(result.createdCount)} onPress={() => imports.importFile()} />}
-      {canCheckAgain && <OnlineButton label={commonStrings.tryAgain} onPress={() => imports.checkFile()} />}
+      {canImport && (
+        <OnlineButton
+          label={strings.confirm(result.createdCount)}
+          onPress={() => imports.importFile()}
+        />
+      )}
+      {canCheckAgain && (
+        <OnlineButton
+          label={commonStrings.tryAgain}
+          onPress={() => imports.checkFile()}
+        />
+      )}
       <OnlineButton
         variant={canImport || canCheckAgain ? 'secondary' : 'primary'}
         label={file ? strings.chooseAnotherFile : strings.chooseFile}

@@ -12,7 +12,9 @@ import {ImportStatus} from './ImportStatus';
 function ProblemRow({problem}) {
   return (
     <View accessible style={tw`px-4 py-3 gap-0.5`}>
-      <Text variant="rowTitle">{strings.problemLocation(problem.row, problem.column)}</Text>
+      <Text variant="rowTitle">
+        {strings.problemLocation(problem.row, problem.column)}
+      </Text>
       <Text variant="secondary">{problem.message}</Text>
     </View>
   );
@@ -34,7 +36,9 @@ export const ImportScreen = observer(function ImportScreen({navigation}) {
         items={problems}
         keyExtractor={problem => problems.indexOf(problem)}
         renderItem={problem => <ProblemRow problem={problem} />}
-        header={imports.file ? <ImportStatus imports={imports} /> : <ImportGuide />}
+        header={
+          imports.file ? <ImportStatus imports={imports} /> : <ImportGuide />
+        }
       />
     </Screen>
   );

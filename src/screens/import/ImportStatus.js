@@ -1,6 +1,17 @@
 import {observer} from 'mobx-react-lite';
 import {ActivityIndicator, View} from 'react-native';
-import {Card, icons, IconTile, ListRow, Notice, ProgressBar, Row, SectionHeader, SuccessMark, Text} from '../../components';
+import {
+  Card,
+  icons,
+  IconTile,
+  ListRow,
+  Notice,
+  ProgressBar,
+  Row,
+  SectionHeader,
+  SuccessMark,
+  Text,
+} from '../../components';
 import {importStrings as strings} from '../../constants/strings/import';
 import {colors, tw} from '../../constants/theme';
 import {getErrorMessage} from '../../hooks/getErrorMessage';
@@ -8,12 +19,18 @@ import {ImportTotals} from './ImportTotals';
 
 // The server words unreadable_file for the Admin, naming what is wrong with this file.
 function describeError(error) {
-  const messages = {too_large: strings.tooLarge, unreadable_file: error.message};
+  const messages = {
+    too_large: strings.tooLarge,
+    unreadable_file: error.message,
+  };
   return messages[error.code] ?? getErrorMessage(error);
 }
 
 function Progress({stage, uploadFraction}) {
-  const label = uploadFraction < 1 ? strings.uploading(Math.round(uploadFraction * 100)) : strings.stages[stage];
+  const label =
+    uploadFraction < 1
+      ? strings.uploading(Math.round(uploadFraction * 100))
+      : strings.stages[stage];
 
   return (
     <Card>
@@ -36,14 +53,21 @@ function DryRunResult({result}) {
         <Notice tone="danger" message={strings.problems(errorCount)} />
         <SectionHeader
           title={strings.problemsTitle}
-          detail={errorCount > errors.length && strings.firstProblems(errors.length, errorCount)}
+          detail={
+            errorCount > errors.length &&
+            strings.firstProblems(errors.length, errorCount)
+          }
         />
       </>
     );
   }
   return (
     <>
-      {createdCount > 0 ? <Notice tone="success" message={strings.ready} /> : <Notice message={strings.nothingNew} />}
+      {createdCount > 0 ? (
+        <Notice tone="success" message={strings.ready} />
+      ) : (
+        <Notice message={strings.nothingNew} />
+      )}
       <ImportTotals result={result} />
     </>
   );
@@ -71,11 +95,16 @@ export const ImportStatus = observer(function ImportStatus({imports}) {
         <ListRow
           leading={<IconTile icon={icons.document} tone="success" />}
           title={file.name}
-          subtitle={file.sizeBytes > 0 && strings.fileSize(Math.ceil(file.sizeBytes / 1000))}
+          subtitle={
+            file.sizeBytes > 0 &&
+            strings.fileSize(Math.ceil(file.sizeBytes / 1000))
+          }
         />
       </Card>
       {error && <Notice tone="danger" message={describeError(error)} />}
-      {imports.isBusy && <Progress stage={stage} uploadFraction={uploadFraction} />}
+      {imports.isBusy && (
+        <Progress stage={stage} uploadFraction={uploadFraction} />
+      )}
       {stage === 'checked' && !error && <DryRunResult result={result} />}
     </>
   );

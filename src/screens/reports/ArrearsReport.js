@@ -1,7 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {View} from 'react-native';
-import {Amount, AmountCard, Card, EmptyState, icons, ListRow, ListSkeleton, ProgressBar, SectionHeader, Text} from '../../components';
+import {
+  Amount,
+  AmountCard,
+  Card,
+  EmptyState,
+  icons,
+  ListRow,
+  ListSkeleton,
+  ProgressBar,
+  SectionHeader,
+  Text,
+} from '../../components';
 import {routes} from '../../constants/routes';
 import {agreementListStrings} from '../../constants/strings/agreementList';
 import {reportStrings as strings} from '../../constants/strings/reports';
@@ -41,19 +52,33 @@ function Bands({bands}) {
   const totalPesewas = sumField('arrearsPesewas');
 
   if (totalPesewas === 0) {
-    return <EmptyState icon={icons.success} tone="success" title={strings.noArrearsTitle} message={strings.noArrearsMessage} />;
+    return (
+      <EmptyState
+        icon={icons.success}
+        tone="success"
+        title={strings.noArrearsTitle}
+        message={strings.noArrearsMessage}
+      />
+    );
   }
   return (
     <>
       <AmountCard
         label={strings.totalArrears}
         pesewas={totalPesewas}
-        tags={[strings.agreementCount(sumField('agreementCount')), strings.atRisk(formatAmount(sumField('balancePesewas')))]}
+        tags={[
+          strings.agreementCount(sumField('agreementCount')),
+          strings.atRisk(formatAmount(sumField('balancePesewas'))),
+        ]}
       />
       <SectionHeader title={strings.ageing} />
       <Card isList>
         {bands.map(band => (
-          <BandRow key={band.minDaysLate} band={band} totalPesewas={totalPesewas} />
+          <BandRow
+            key={band.minDaysLate}
+            band={band}
+            totalPesewas={totalPesewas}
+          />
         ))}
       </Card>
       <Text variant="caption">{strings.ageingHint}</Text>
@@ -67,7 +92,11 @@ export const ArrearsReport = observer(function ArrearsReport() {
   return (
     <>
       <StaleNotice query={query} />
-      {query.data ? <Bands bands={query.data.bands} /> : <QueryPlaceholder query={query} skeleton={<ListSkeleton />} />}
+      {query.data ? (
+        <Bands bands={query.data.bands} />
+      ) : (
+        <QueryPlaceholder query={query} skeleton={<ListSkeleton />} />
+      )}
     </>
   );
 });

@@ -13,7 +13,11 @@ const FILES = [
 export const ExportMenu = observer(function ExportMenu({onSelect}) {
   const {requireOnline} = useOnlineAction();
   const items = FILES.map(({name, ...tile}) =>
-    requireOnline({...tile, ...strings.files[name], onPress: () => onSelect(name)}),
+    requireOnline({
+      ...tile,
+      ...strings.files[name],
+      onPress: () => onSelect(name),
+    }),
   );
 
   return (

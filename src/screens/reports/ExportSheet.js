@@ -18,7 +18,10 @@ export function ExportSheet({name, initialMonthStart, onClose}) {
     schema: dateRangeSchema,
     defaultValues: {format: 'xlsx', ...getMonthRange(monthStart, clock.today)},
     onSubmit: async ({format, from, to}) => {
-      const periods = {payments: {from, to}, 'month-summary': {month: monthStart.slice(0, 7)}};
+      const periods = {
+        payments: {from, to},
+        'month-summary': {month: monthStart.slice(0, 7)},
+      };
       await office.documents.shareExport(name, format, periods[name]);
       onClose();
     },
@@ -34,8 +37,19 @@ export function ExportSheet({name, initialMonthStart, onClose}) {
       onConfirm={form.submit}
       onClose={onClose}>
       {name === 'payments' && <DateRangeFields form={form} />}
-      {name === 'month-summary' && <MonthSelector monthStart={monthStart} today={clock.today} onChange={setMonthStart} />}
-      <ChoiceField form={form} name="format" label={strings.format} options={FORMAT_OPTIONS} />
+      {name === 'month-summary' && (
+        <MonthSelector
+          monthStart={monthStart}
+          today={clock.today}
+          onChange={setMonthStart}
+        />
+      )}
+      <ChoiceField
+        form={form}
+        name="format"
+        label={strings.format}
+        options={FORMAT_OPTIONS}
+      />
     </ConfirmSheet>
   );
 }

@@ -1,4 +1,14 @@
-import {Amount, Avatar, Card, DetailRow, Divider, icons, IconTile, Row, Text} from '../../components';
+import {
+  Amount,
+  Avatar,
+  Card,
+  DetailRow,
+  Divider,
+  icons,
+  IconTile,
+  Row,
+  Text,
+} from '../../components';
 import {reportStrings as strings} from '../../constants/strings/reports';
 import {tw} from '../../constants/theme';
 
@@ -11,12 +21,20 @@ export function MonthFiguresCard({agentName, figures}) {
   return (
     <Card style={tw`gap-2.5`}>
       <Row>
-        {agentName ? <Avatar name={agentName} /> : <IconTile icon={icons.firm} />}
+        {agentName ? (
+          <Avatar name={agentName} />
+        ) : (
+          <IconTile icon={icons.firm} />
+        )}
         <Text variant="section" role="heading" style={tw`flex-1`}>
           {agentName ?? strings.wholeFirm}
         </Text>
       </Row>
-      {renderRow(strings.collected, figures.cashPesewas + figures.momoPesewas, 'stat')}
+      {renderRow(
+        strings.collected,
+        figures.cashPesewas + figures.momoPesewas,
+        'stat',
+      )}
       {renderRow(strings.cash, figures.cashPesewas)}
       {renderRow(strings.momo, figures.momoPesewas)}
       <Divider isDashed />

@@ -9,7 +9,9 @@ import {MonthFiguresCard} from './MonthFiguresCard';
 import {MonthSelector} from './MonthSelector';
 
 function Summary({summary}) {
-  const agents = summary.items.filter(item => Object.values(item.figures).some(Boolean));
+  const agents = summary.items.filter(item =>
+    Object.values(item.figures).some(Boolean),
+  );
 
   if (agents.length === 0) {
     return <EmptyState icon={icons.calendar} title={strings.emptyMonthTitle} />;
@@ -25,23 +27,35 @@ function Summary({summary}) {
   );
 }
 
-export const MonthReport = observer(function MonthReport({monthStart, onChangeMonth}) {
+export const MonthReport = observer(function MonthReport({
+  monthStart,
+  onChangeMonth,
+}) {
   const {office, clock} = useStores();
   const isCurrentMonth = monthStart === getMonthStart(clock.today);
   const month = monthStart.slice(0, 7);
-  const query = useQuery(office.getMonthSummaryQuery(isCurrentMonth ? undefined : month));
+  const query = useQuery(
+    office.getMonthSummaryQuery(isCurrentMonth ? undefined : month),
+  );
 
   // The copy kept for offline use may be last month's.
   return (
     <>
-      <MonthSelector monthStart={monthStart} today={clock.today} onChange={onChangeMonth} />
+      <MonthSelector
+        monthStart={monthStart}
+        today={clock.today}
+        onChange={onChangeMonth}
+      />
       {query.data?.month === month ? (
         <>
           <StaleNotice query={query} />
           <Summary summary={query.data} />
         </>
       ) : (
-        <QueryPlaceholder query={query} skeleton={<CardSkeleton height={300} />} />
+        <QueryPlaceholder
+          query={query}
+          skeleton={<CardSkeleton height={300} />}
+        />
       )}
     </>
   );

@@ -12,7 +12,11 @@ export function MonthSelector({monthStart, today, onChange}) {
         label={strings.previousMonth}
         onPress={() => onChange(addMonthsToDate(monthStart, -1))}
       />
-      <Text variant="section" align="center" aria-live="polite" style={tw`flex-1`}>
+      <Text
+        variant="section"
+        align="center"
+        aria-live="polite"
+        style={tw`flex-1`}>
         {formatMonth(monthStart)}
       </Text>
       <View style={tw`w-12`}>

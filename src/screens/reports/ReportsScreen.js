@@ -15,24 +15,40 @@ const TAB_OPTIONS = createOptions(strings.tabs);
 export function ReportsScreen({navigation}) {
   const {office, clock} = useStores();
   const [tab, setTab] = useState('arrears');
-  const [monthStart, setMonthStart] = useState(() => getMonthStart(clock.today));
+  const [monthStart, setMonthStart] = useState(() =>
+    getMonthStart(clock.today),
+  );
   const [exportName, setExportName] = useState(null);
 
   return (
     <Screen
       title={strings.title}
       onBack={navigation.goBack}
-      banner={<SegmentedControl options={TAB_OPTIONS} value={tab} onChange={setTab} />}
+      banner={
+        <SegmentedControl options={TAB_OPTIONS} value={tab} onChange={setTab} />
+      }
       footer={
         tab === 'month' && (
-          <OnlineButton icon={icons.download} label={strings.exportMonth} onPress={() => setExportName('month-summary')} />
+          <OnlineButton
+            icon={icons.download}
+            label={strings.exportMonth}
+            onPress={() => setExportName('month-summary')}
+          />
         )
       }
       onRefresh={office.queries.refreshAll}>
       {tab === 'arrears' && <ArrearsReport />}
-      {tab === 'month' && <MonthReport monthStart={monthStart} onChangeMonth={setMonthStart} />}
+      {tab === 'month' && (
+        <MonthReport monthStart={monthStart} onChangeMonth={setMonthStart} />
+      )}
       {tab === 'exports' && <ExportMenu onSelect={setExportName} />}
-      {exportName && <ExportSheet name={exportName} initialMonthStart={monthStart} onClose={() => setExportName(null)} />}
+      {exportName && (
+        <ExportSheet
+          name={exportName}
+          initialMonthStart={monthStart}
+          onClose={() => setExportName(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,10 @@
 import {useWatch} from 'react-hook-form';
-import {ChoiceField, ConfirmSheet, showToast, TextField} from '../../components';
+import {
+  ChoiceField,
+  ConfirmSheet,
+  showToast,
+  TextField,
+} from '../../components';
 import {reviewStrings as strings} from '../../constants/strings/review';
 import {formatMoney} from '../../domain/money';
 import {explainResolution, listResolutions} from '../../domain/reviews';
@@ -25,7 +30,10 @@ export function ResolveSheet({review, onClose}) {
     <ConfirmSheet
       isOpen
       title={strings.kinds[review.kind]}
-      message={amountPesewas > 0 && strings.subject(formatMoney(amountPesewas), customerName ?? agentName)}
+      message={
+        amountPesewas > 0 &&
+        strings.subject(formatMoney(amountPesewas), customerName ?? agentName)
+      }
       confirmLabel={strings.confirm}
       isDestructive={resolution === 'void'}
       isLoading={form.isSaving}
@@ -37,9 +45,18 @@ export function ResolveSheet({review, onClose}) {
         name="resolution"
         label={strings.decision}
         hint={resolution && explainResolution(review, resolution)}
-        options={listResolutions(review).map(value => ({value, label: strings.resolutions[value].label}))}
+        options={listResolutions(review).map(value => ({
+          value,
+          label: strings.resolutions[value].label,
+        }))}
       />
-      <TextField form={form} name="note" label={strings.note} hint={strings.noteHint} isMultiline />
+      <TextField
+        form={form}
+        name="note"
+        label={strings.note}
+        hint={strings.noteHint}
+        isMultiline
+      />
     </ConfirmSheet>
   );
 }

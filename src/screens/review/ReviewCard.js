@@ -1,7 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {View} from 'react-native';
-import {Amount, Badge, Button, Card, Columns, Row, Text} from '../../components';
+import {
+  Amount,
+  Badge,
+  Button,
+  Card,
+  Columns,
+  Row,
+  Text,
+} from '../../components';
 import {routes} from '../../constants/routes';
 import {paymentStrings} from '../../constants/strings/payments';
 import {reviewStrings as strings} from '../../constants/strings/review';
@@ -17,7 +25,9 @@ function Decision({review, today}) {
 
   return (
     <View style={tw`p-3 gap-0.5 rounded-button bg-page`}>
-      <Text variant="label">{strings.resolvedBy(outcome, review.resolvedByName, moment)}</Text>
+      <Text variant="label">
+        {strings.resolvedBy(outcome, review.resolvedByName, moment)}
+      </Text>
       <Text variant="secondary">{review.resolutionNote}</Text>
     </View>
   );
@@ -27,20 +37,36 @@ export const ReviewCard = memo(function ReviewCard({review, today, onResolve}) {
   const navigation = useNavigation();
   const {agreements} = useStores();
   const {agreementId, amountPesewas, resolution} = review;
-  const details = [review.productName, paymentStrings.methods[review.method], review.reference ?? review.receiptNo];
+  const details = [
+    review.productName,
+    paymentStrings.methods[review.method],
+    review.reference ?? review.receiptNo,
+  ];
 
   return (
     <Card>
       <Row isSpread>
-        <Badge label={strings.kinds[review.kind]} tone={resolution ? 'neutral' : 'warning'} style={tw`shrink`} />
-        <Text variant="caption">{formatMoment(review.recordedAt ?? review.createdAt, today)}</Text>
+        <Badge
+          label={strings.kinds[review.kind]}
+          tone={resolution ? 'neutral' : 'warning'}
+          style={tw`shrink`}
+        />
+        <Text variant="caption">
+          {formatMoment(review.recordedAt ?? review.createdAt, today)}
+        </Text>
       </Row>
       <View style={tw`gap-0.5`}>
         <Row isSpread>
           <Text variant="rowTitle" style={tw`flex-1`}>
             {review.customerName ?? strings.unknownCustomer(review.agentName)}
           </Text>
-          {amountPesewas > 0 && <Amount size="stat" pesewas={amountPesewas} isVoided={resolution === 'void'} />}
+          {amountPesewas > 0 && (
+            <Amount
+              size="stat"
+              pesewas={amountPesewas}
+              isVoided={resolution === 'void'}
+            />
+          )}
         </Row>
         <Text variant="secondary">{details.filter(Boolean).join(' · ')}</Text>
       </View>
@@ -55,7 +81,13 @@ export const ReviewCard = memo(function ReviewCard({review, today, onResolve}) {
             onPress={() => navigation.navigate(routes.Agreement, {agreementId})}
           />
         )}
-        {!resolution && <OnlineButton size="small" label={strings.resolve} onPress={() => onResolve(review)} />}
+        {!resolution && (
+          <OnlineButton
+            size="small"
+            label={strings.resolve}
+            onPress={() => onResolve(review)}
+          />
+        )}
       </Columns>
     </Card>
   );

@@ -23,13 +23,25 @@ export const ReviewScreen = observer(function ReviewScreen({navigation}) {
       title={strings.title}
       onBack={navigation.goBack}
       isScrollable={false}
-      banner={<SegmentedControl options={STATUS_OPTIONS} value={status} onChange={setStatus} />}>
+      banner={
+        <SegmentedControl
+          options={STATUS_OPTIONS}
+          value={status}
+          onChange={setStatus}
+        />
+      }>
       <QueryList
         key={status}
         query={query}
         isSeparated
         items={query.items}
-        renderItem={review => <ReviewCard review={review} today={today} onResolve={setSelectedReview} />}
+        renderItem={review => (
+          <ReviewCard
+            review={review}
+            today={today}
+            onResolve={setSelectedReview}
+          />
+        )}
         emptyState={
           <EmptyState
             icon={icons.success}
@@ -39,7 +51,12 @@ export const ReviewScreen = observer(function ReviewScreen({navigation}) {
           />
         }
       />
-      {selectedReview && <ResolveSheet review={selectedReview} onClose={() => setSelectedReview(null)} />}
+      {selectedReview && (
+        <ResolveSheet
+          review={selectedReview}
+          onClose={() => setSelectedReview(null)}
+        />
+      )}
     </Screen>
   );
 });

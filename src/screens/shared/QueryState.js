@@ -27,7 +27,10 @@ export const QueryPlaceholder = observer(function QueryPlaceholder({
     );
   }
   return (
-    <ErrorState message={getErrorMessage(query.error)} onRetry={query.refresh} />
+    <ErrorState
+      message={getErrorMessage(query.error)}
+      onRetry={query.refresh}
+    />
   );
 });
 

@@ -8,7 +8,9 @@ import {useSubmit} from '../../hooks/useSubmit';
 /** A single-use code that the Admin passes on. */
 export function CodeCard({code, instructions, shareMessage}) {
   const {clipboard, share} = useServices();
-  const sharing = useSubmit(() => share.shareText({message: shareMessage}), {showsToast: true});
+  const sharing = useSubmit(() => share.shareText({message: shareMessage}), {
+    showsToast: true,
+  });
 
   function copyCode() {
     clipboard.copyText(code);
@@ -33,8 +35,19 @@ export function CodeCard({code, instructions, shareMessage}) {
         {instructions}
       </Text>
       <Columns>
-        <Button size="small" variant="secondary" icon={icons.copy} label={strings.copy} onPress={copyCode} />
-        <Button size="small" icon={icons.share} label={strings.share} onPress={sharing.submit} />
+        <Button
+          size="small"
+          variant="secondary"
+          icon={icons.copy}
+          label={strings.copy}
+          onPress={copyCode}
+        />
+        <Button
+          size="small"
+          icon={icons.share}
+          label={strings.share}
+          onPress={sharing.submit}
+        />
       </Columns>
     </Card>
   );

@@ -10,7 +10,11 @@ import {useStores} from '../../hooks/useStores';
 const strings = accessStrings.deactivate;
 const NO_COLLECTOR = 'none';
 
-export const DeactivateSheet = observer(function DeactivateSheet({worker, cashHeldPesewas, onClose}) {
+export const DeactivateSheet = observer(function DeactivateSheet({
+  worker,
+  cashHeldPesewas,
+  onClose,
+}) {
   const {office, agreements, users} = useStores();
   const form = useAppForm({
     schema: collectorSchema,
@@ -47,14 +51,20 @@ export const DeactivateSheet = observer(function DeactivateSheet({worker, cashHe
       onConfirm={form.submit}
       onClose={onClose}>
       {cashHeldPesewas > 0 && (
-        <Notice tone="warning" message={strings.cashHeld(worker.name, formatMoney(cashHeldPesewas))} />
+        <Notice
+          tone="warning"
+          message={strings.cashHeld(worker.name, formatMoney(cashHeldPesewas))}
+        />
       )}
       {worker.openAgreementCount > 0 && (
         <SelectField
           form={form}
           name="collectorId"
           label={strings.collector(worker.openAgreementCount)}
-          options={[{value: NO_COLLECTOR, label: strings.decideLater}, ...collectorOptions]}
+          options={[
+            {value: NO_COLLECTOR, label: strings.decideLater},
+            ...collectorOptions,
+          ]}
         />
       )}
     </ConfirmSheet>

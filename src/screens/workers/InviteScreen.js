@@ -1,7 +1,15 @@
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {View} from 'react-native';
-import {Button, ChoiceField, icons, Screen, SuccessMark, Text, TextField} from '../../components';
+import {
+  Button,
+  ChoiceField,
+  icons,
+  Screen,
+  SuccessMark,
+  Text,
+  TextField,
+} from '../../components';
 import {commonStrings} from '../../constants/strings/common';
 import {officeStrings} from '../../constants/strings/office';
 import {inviteStrings as strings} from '../../constants/strings/workers';
@@ -13,7 +21,10 @@ import {DiscardGuard, FormFooter} from '../shared';
 import {createOptions} from '../shared/options';
 import {InviteCode} from './InviteCode';
 
-const ROLE_OPTIONS = createOptions(officeStrings.roles, {worker: icons.user, admin: icons.key});
+const ROLE_OPTIONS = createOptions(officeStrings.roles, {
+  worker: icons.user,
+  admin: icons.key,
+});
 
 function InviteForm({onBack, onCreate}) {
   const {workforce} = useStores().office;
@@ -41,7 +52,13 @@ function InviteForm({onBack, onCreate}) {
         autoCorrect={false}
         onSubmit={form.submit}
       />
-      <ChoiceField form={form} name="role" label={strings.role} hint={strings.roleHints[role]} options={ROLE_OPTIONS} />
+      <ChoiceField
+        form={form}
+        name="role"
+        label={strings.role}
+        hint={strings.roleHints[role]}
+        options={ROLE_OPTIONS}
+      />
       <DiscardGuard form={form} />
     </Screen>
   );
@@ -57,7 +74,13 @@ export function InviteScreen({navigation}) {
     <Screen
       title={strings.title}
       onBack={navigation.goBack}
-      footer={<Button variant="secondary" label={commonStrings.done} onPress={navigation.goBack} />}>
+      footer={
+        <Button
+          variant="secondary"
+          label={commonStrings.done}
+          onPress={navigation.goBack}
+        />
+      }>
       <View style={tw`items-center gap-3 py-4`}>
         <SuccessMark />
         <Text variant="figure" role="heading">

@@ -1,4 +1,13 @@
-import {Card, icons, IconTile, ListRow, Notice, SectionHeader, Sheet, showToast} from '../../components';
+import {
+  Card,
+  icons,
+  IconTile,
+  ListRow,
+  Notice,
+  SectionHeader,
+  Sheet,
+  showToast,
+} from '../../components';
 import {officeStrings} from '../../constants/strings/office';
 import {inviteStrings as strings} from '../../constants/strings/workers';
 import {formatShortDate, getBusinessDate} from '../../domain/dates';

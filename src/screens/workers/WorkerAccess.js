@@ -1,6 +1,12 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {ConfirmSheet, icons, MenuGroup, Sheet, showToast} from '../../components';
+import {
+  ConfirmSheet,
+  icons,
+  MenuGroup,
+  Sheet,
+  showToast,
+} from '../../components';
 import {accessStrings as strings} from '../../constants/strings/workers';
 import {formatMoment} from '../../domain/relativeTimes';
 import {useOnlineAction} from '../../hooks/useOnlineAction';
@@ -49,14 +55,20 @@ function ResetCodeSheet({resetCode: {code, expiresAt}, worker, onClose}) {
     <Sheet isOpen title={title} onClose={onClose}>
       <CodeCard
         code={code}
-        instructions={message(worker.name, formatMoment(expiresAt, clock.today))}
+        instructions={message(
+          worker.name,
+          formatMoment(expiresAt, clock.today),
+        )}
         shareMessage={shareMessage(code, formatLogin(worker))}
       />
     </Sheet>
   );
 }
 
-export const WorkerAccess = observer(function WorkerAccess({worker, cashHeldPesewas}) {
+export const WorkerAccess = observer(function WorkerAccess({
+  worker,
+  cashHeldPesewas,
+}) {
   const {workforce} = useStores().office;
   const {requireOnline} = useOnlineAction();
   const [changeName, setChangeName] = useState(null);
@@ -76,8 +88,12 @@ export const WorkerAccess = observer(function WorkerAccess({worker, cashHeldPese
   }
 
   const items = [
-    isActive && isWorker &&
-      createItem('resetCode', icons.key, {onPress: issuing.submit, isDisabled: issuing.isSubmitting}),
+    isActive &&
+      isWorker &&
+      createItem('resetCode', icons.key, {
+        onPress: issuing.submit,
+        isDisabled: issuing.isSubmitting,
+      }),
     createItem('signOut', icons.momo),
     isActive && createItem(isWorker ? 'makeAdmin' : 'makeWorker', icons.user),
     isActive
@@ -88,10 +104,18 @@ export const WorkerAccess = observer(function WorkerAccess({worker, cashHeldPese
   return (
     <>
       <MenuGroup title={strings.title} items={items.filter(Boolean)} />
-      {changeName in CHANGES && <ChangeSheet changeName={changeName} {...sheetProps} />}
-      {changeName === 'deactivate' && <DeactivateSheet cashHeldPesewas={cashHeldPesewas} {...sheetProps} />}
+      {changeName in CHANGES && (
+        <ChangeSheet changeName={changeName} {...sheetProps} />
+      )}
+      {changeName === 'deactivate' && (
+        <DeactivateSheet cashHeldPesewas={cashHeldPesewas} {...sheetProps} />
+      )}
       {resetCode && (
-        <ResetCodeSheet resetCode={resetCode} worker={worker} onClose={() => setResetCode(null)} />
+        <ResetCodeSheet
+          resetCode={resetCode}
+          worker={worker}
+          onClose={() => setResetCode(null)}
+        />
       )}
     </>
   );

@@ -20,10 +20,14 @@ function Figure({value, label}) {
 
 export const WorkerCard = memo(function WorkerCard({worker, bestPesewas, now}) {
   const navigation = useNavigation();
-  const {collectedThisMonthPesewas, salesThisMonthCount, openTaskCount} = worker;
+  const {collectedThisMonthPesewas, salesThisMonthCount, openTaskCount} =
+    worker;
 
   return (
-    <Card onPress={() => navigation.navigate(routes.WorkerDetail, {userId: worker.id})}>
+    <Card
+      onPress={() =>
+        navigation.navigate(routes.WorkerDetail, {userId: worker.id})
+      }>
       <WorkerHeading worker={worker} now={now} />
       <Row isSpread>
         <Amount size="stat" pesewas={collectedThisMonthPesewas} />
@@ -36,9 +40,15 @@ export const WorkerCard = memo(function WorkerCard({worker, bestPesewas, now}) {
         style={tw`-mt-1`}
       />
       <Row isSpread gap={1} style={tw`flex-wrap`}>
-        <Figure value={salesThisMonthCount} label={strings.sales(salesThisMonthCount)} />
+        <Figure
+          value={salesThisMonthCount}
+          label={strings.sales(salesThisMonthCount)}
+        />
         <Figure value={formatRate(worker.onTimeRate)} label={strings.onTime} />
-        <Figure value={openTaskCount} label={strings.openTasks(openTaskCount)} />
+        <Figure
+          value={openTaskCount}
+          label={strings.openTasks(openTaskCount)}
+        />
       </Row>
     </Card>
   );

@@ -1,5 +1,12 @@
 import {observer} from 'mobx-react-lite';
-import {Card, DetailRow, Divider, ListSkeleton, Notice, Screen} from '../../components';
+import {
+  Card,
+  DetailRow,
+  Divider,
+  ListSkeleton,
+  Notice,
+  Screen,
+} from '../../components';
 import {routes} from '../../constants/routes';
 import {workerStrings as strings} from '../../constants/strings/workers';
 import {useQuery} from '../../hooks/useQuery';
@@ -12,13 +19,18 @@ import {WorkerFigures} from './WorkerFigures';
 import {WorkerHeading} from './WorkerHeading';
 import {WorkerTasks} from './WorkerTasks';
 
-export const WorkerDetailScreen = observer(function WorkerDetailScreen({navigation, route}) {
+export const WorkerDetailScreen = observer(function WorkerDetailScreen({
+  navigation,
+  route,
+}) {
   const {userId} = route.params;
   const {office, session} = useStores();
   const query = useQuery(office.workforce.getWorkersQuery());
   const balances = useQuery(office.getCashBalancesQuery()).data?.items;
   const worker = query.data?.items.find(item => item.id === userId);
-  const cashHeldPesewas = balances?.find(item => item.userId === userId)?.cashHeldPesewas;
+  const cashHeldPesewas = balances?.find(
+    item => item.userId === userId,
+  )?.cashHeldPesewas;
 
   if (!worker) {
     return (
@@ -32,7 +44,9 @@ export const WorkerDetailScreen = observer(function WorkerDetailScreen({navigati
       title={strings.detailTitle}
       onBack={navigation.goBack}
       headerRight={
-        worker.phone && <CallButton customer={{fullName: worker.name, phone: worker.phone}} />
+        worker.phone && (
+          <CallButton customer={{fullName: worker.name, phone: worker.phone}} />
+        )
       }
       onRefresh={office.queries.refreshAll}>
       <StaleNotice query={query} />
@@ -46,12 +60,19 @@ export const WorkerDetailScreen = observer(function WorkerDetailScreen({navigati
           tone="warning"
           message={strings.stillCollecting(worker.openAgreementCount)}
           actionLabel={strings.reassign}
-          onAction={() => navigation.navigate(routes.AgreementList, {filter: 'open', collectorId: userId})}
+          onAction={() =>
+            navigation.navigate(routes.AgreementList, {
+              filter: 'open',
+              collectorId: userId,
+            })
+          }
         />
       )}
       <WorkerFigures worker={worker} cashHeldPesewas={cashHeldPesewas} />
       <WorkerTasks worker={worker} />
-      {userId !== session.user?.id && <WorkerAccess worker={worker} cashHeldPesewas={cashHeldPesewas} />}
+      {userId !== session.user?.id && (
+        <WorkerAccess worker={worker} cashHeldPesewas={cashHeldPesewas} />
+      )}
     </Screen>
   );
 });

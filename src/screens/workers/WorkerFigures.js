@@ -11,7 +11,10 @@ import {CollectionsChart} from '../adminHome/CollectionsChart';
 import {FigureCards} from '../adminHome/FigureCards';
 import {QueryPlaceholder} from '../shared/QueryState';
 
-export const WorkerFigures = observer(function WorkerFigures({worker, cashHeldPesewas}) {
+export const WorkerFigures = observer(function WorkerFigures({
+  worker,
+  cashHeldPesewas,
+}) {
   const navigation = useNavigation();
   const {office, clock} = useStores();
   const query = useQuery(office.getAnalyticsQuery({agent: worker.id}));
@@ -19,19 +22,30 @@ export const WorkerFigures = observer(function WorkerFigures({worker, cashHeldPe
   const {today} = clock;
 
   if (!analytics) {
-    return <QueryPlaceholder query={query} skeleton={<CardSkeleton height={300} />} />;
+    return (
+      <QueryPlaceholder
+        query={query}
+        skeleton={<CardSkeleton height={300} />}
+      />
+    );
   }
   return (
     <>
       <FigureCards analytics={analytics} agentId={worker.id} today={today} />
       <Columns>
-        <StatCard label={strings.onTimeRate} value={formatRate(worker.onTimeRate)} caption={strings.onTimePeriod} />
+        <StatCard
+          label={strings.onTimeRate}
+          value={formatRate(worker.onTimeRate)}
+          caption={strings.onTimePeriod}
+        />
         {cashHeldPesewas !== undefined && (
           <StatCard
             label={strings.cashHeld}
             pesewas={cashHeldPesewas}
             caption={strings.cashCaption}
-            onPress={() => navigation.navigate(routes.Cash, {userId: worker.id})}
+            onPress={() =>
+              navigation.navigate(routes.Cash, {userId: worker.id})
+            }
           />
         )}
       </Columns>

@@ -9,10 +9,14 @@ import {describeLastSync} from '../shared/describeLastSync';
 function describePresence(worker, now) {
   if (worker.status === 'deactivated' && worker.deactivatedAt) {
     const date = getBusinessDate(worker.deactivatedAt);
-    return strings.deactivatedSince(formatShortDate(date, getBusinessDate(now)));
+    return strings.deactivatedSince(
+      formatShortDate(date, getBusinessDate(now)),
+    );
   }
   const lastSync = describeLastSync(worker, now);
-  return worker.role === 'admin' ? `${officeStrings.roles.admin} · ${lastSync}` : lastSync;
+  return worker.role === 'admin'
+    ? `${officeStrings.roles.admin} · ${lastSync}`
+    : lastSync;
 }
 
 export function WorkerHeading({worker, now}) {
@@ -27,7 +31,10 @@ export function WorkerHeading({worker, now}) {
         </Text>
         <Text variant="secondary">{describePresence(worker, now)}</Text>
       </View>
-      <Badge label={officeStrings.userStatuses[worker.status]} tone={isActive ? 'success' : 'neutral'} />
+      <Badge
+        label={officeStrings.userStatuses[worker.status]}
+        tone={isActive ? 'success' : 'neutral'}
+      />
     </Row>
   );
 }

@@ -22,7 +22,9 @@ export const WorkerTasks = observer(function WorkerTasks({worker}) {
       <SectionHeader
         title={strings.tasks}
         actionLabel={worker.status === 'active' && strings.assignTask}
-        onAction={() => navigation.navigate(routes.TaskForm, {assigneeId: worker.id})}
+        onAction={() =>
+          navigation.navigate(routes.TaskForm, {assigneeId: worker.id})
+        }
       />
       {sortedTasks.length === 0 ? (
         <Card>

@@ -1,6 +1,14 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {Button, DropdownChip, EmptyState, icons, Row, Screen, Text} from '../../components';
+import {
+  Button,
+  DropdownChip,
+  EmptyState,
+  icons,
+  Row,
+  Screen,
+  Text,
+} from '../../components';
 import {routes} from '../../constants/routes';
 import {workerStrings as strings} from '../../constants/strings/workers';
 import {tw} from '../../constants/theme';
@@ -18,11 +26,15 @@ const ORDER_OPTIONS = createOptions(strings.orders);
 export const WorkersScreen = observer(function WorkersScreen({navigation}) {
   const {office, clock} = useStores();
   const query = useQuery(office.workforce.getWorkersQuery());
-  const invites = useQuery(office.workforce.getInvitesQuery()).data?.items ?? [];
+  const invites =
+    useQuery(office.workforce.getInvitesQuery()).data?.items ?? [];
   const [order, setOrder] = useState('collected');
   const [selectedInvite, setSelectedInvite] = useState(null);
   const workers = query.data?.items ?? [];
-  const bestPesewas = Math.max(0, ...workers.map(worker => worker.collectedThisMonthPesewas));
+  const bestPesewas = Math.max(
+    0,
+    ...workers.map(worker => worker.collectedThisMonthPesewas),
+  );
   const isAlone = workers.length === 1 && invites.length === 0;
   const openInvite = () => navigation.navigate(routes.Invite);
 
@@ -31,11 +43,22 @@ export const WorkersScreen = observer(function WorkersScreen({navigation}) {
       title={strings.title}
       isScrollable={false}
       headerRight={
-        <Button size="small" icon={icons.add} label={strings.invite} onPress={openInvite} style={tw`px-4`} />
+        <Button
+          size="small"
+          icon={icons.add}
+          label={strings.invite}
+          onPress={openInvite}
+          style={tw`px-4`}
+        />
       }
       banner={
         <Row isSpread>
-          <DropdownChip label={strings.sortBy} options={ORDER_OPTIONS} value={order} onChange={setOrder} />
+          <DropdownChip
+            label={strings.sortBy}
+            options={ORDER_OPTIONS}
+            value={order}
+            onChange={setOrder}
+          />
           <Text variant="secondary">{formatMonth(clock.today)}</Text>
         </Row>
       }>
@@ -44,7 +67,11 @@ export const WorkersScreen = observer(function WorkersScreen({navigation}) {
         isSeparated
         items={sortWorkers(workers, order)}
         renderItem={worker => (
-          <WorkerCard worker={worker} bestPesewas={bestPesewas} now={query.fetchedAt} />
+          <WorkerCard
+            worker={worker}
+            bestPesewas={bestPesewas}
+            now={query.fetchedAt}
+          />
         )}
         footer={
           isAlone ? (
@@ -59,7 +86,12 @@ export const WorkersScreen = observer(function WorkersScreen({navigation}) {
           )
         }
       />
-      {selectedInvite && <InviteSheet invite={selectedInvite} onClose={() => setSelectedInvite(null)} />}
+      {selectedInvite && (
+        <InviteSheet
+          invite={selectedInvite}
+          onClose={() => setSelectedInvite(null)}
+        />
+      )}
     </Screen>
   );
 });
