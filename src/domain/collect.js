@@ -64,7 +64,7 @@ function getPromisedAmount(promise, summary, payments) {
   return Math.min(remainingPesewas, summary.balancePesewas);
 }
 
-// Returns an entry for the next instalment and one for an open promise, which replaces it on the same day.
+// An open promise has its own entry, which replaces that of an instalment due then or later.
 function createEntries(agreement, customerInteractions, payments, today) {
   const summary = summarizeAgreement(agreement, today);
   if (!summary.nextDue) {
@@ -94,7 +94,7 @@ function createEntries(agreement, customerInteractions, payments, today) {
     date: promise.promiseDate,
     amountPesewas: getPromisedAmount(promise, summary, payments),
   };
-  const isDueEarlier = dueEntry.date === today && promiseEntry.date > today;
+  const isDueEarlier = dueEntry.date < promiseEntry.date;
   return isDueEarlier ? [dueEntry, promiseEntry] : [promiseEntry];
 }
 

@@ -21,7 +21,7 @@ export function createDepositEntry(agreement) {
     receiptNo: agreement.depositReceiptNo ?? '',
     recordedAt: agreement.createdAt,
     countedDate: agreement.saleDate,
-    isPending: agreement.isPending,
+    isPending: agreement.isSalePending,
     voidedAt: isRemoved ? agreement.cancelledAt : undefined,
     voidReason: isRemoved ? agreement.cancelReason : undefined,
   };

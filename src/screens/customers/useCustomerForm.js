@@ -32,8 +32,11 @@ export function useCustomerForm({customerId, isForSale}) {
   const correction = useOutboxCorrection();
   const newId = useRecordId();
   const id = customerId ?? correction.item?.recordId ?? newId;
+  // The store applies a rejected create to its record, but not a rejected update.
+  const rejectedEdit =
+    correction.item?.op === 'update' && correction.item.payload;
   const [initialValues] = useState(() =>
-    getDefaultValues({...customers.getById(id), ...correction.item?.payload}),
+    getDefaultValues({...customers.getById(id), ...rejectedEdit}),
   );
   const isNew = id === newId;
 

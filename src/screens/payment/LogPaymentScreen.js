@@ -19,6 +19,14 @@ function selectCustomer(agreements, customerId) {
     : {customerId};
 }
 
+// A rejected payment is already counted on this phone, and its correction replaces it.
+function excludePayment(agreement, {amountPesewas}) {
+  return {
+    ...agreement,
+    totalPaidPesewas: agreement.totalPaidPesewas - amountPesewas,
+  };
+}
+
 export const LogPaymentScreen = observer(function LogPaymentScreen({
   route: {params = {}},
 }) {
@@ -58,7 +66,11 @@ export const LogPaymentScreen = observer(function LogPaymentScreen({
   }
   return (
     <PaymentForm
-      agreement={agreement}
+      agreement={
+        correction.item
+          ? excludePayment(agreement, correction.item.payload)
+          : agreement
+      }
       customer={customer}
       initialPesewas={params.amountPesewas}
       correction={correction}
