@@ -1,0 +1,164 @@
+import {
+  groupItems,
+  mergeRecords,
+  sortItems,
+  sortNewestFirst,
+} from '../domain/collections';
+import {getBusinessDate} from '../domain/dates';
+import {
+  applyPayment,
+  createLedgerState,
+  getBalance,
+  summarizeAgreement,
+} from '../domain/ledger';
+import {calculatePricing} from '../domain/schedule';
+import {createCachedValue, RecordView} from './RecordView';
+
+function deriveSaleFields(sale, graceDays) {
+  const ledger = createLedgerState(sale, graceDays, sale.openingPaidPesewas);
+  return {
+    ...ledger,
+    collectorId: sale.agentId,
+    depositMethod: 'cash',
+    saleDate: getBusinessDate(sale.createdAt),
+    totalPayablePesewas: calculatePricing(sale).totalPayablePesewas,
+    balancePesewas: getBalance({...sale, ...ledger}),
+  };
+}
+
+function applyUnsyncedPayments(agreement, payloads, graceDays) {
+  const payments = payloads.map(({recordedAt, amountPesewas}) => ({
+    date: getBusinessDate(recordedAt),
+    amountPesewas,
+  }));
+  const result = {...agreement, isPending: true};
+  for (const payment of sortItems(payments, ({date}) => date)) {
+    Object.assign(result, applyPayment(result, payment, agreement, graceDays));
+    if (payment.date > (result.lastPaymentDate ?? '')) {
+      result.lastPaymentDate = payment.date;
+    }
+  }
+  return {...result, balancePesewas: getBalance(result)};
+}
+
+/** @type {(agreement: object) => boolean} False for an imported or existing agreement, whose deposit was not received through the app. */
+export function isNewSale(agreement) {
+  return agreement.openingPaidPesewas === undefined;
+}
+
+export class AgreementStore {
+  #account;
+  #collection;
+  #view;
+  #pending = createCachedValue(() => this.#applyPaymentItems());
+  #stored = createCachedValue(() => this.#collection.listRecords());
+  #all = createCachedValue(() => this.#overlay(this.#stored.get(), () => true));
+  #storedByCollector = createCachedValue(() =>
+    groupItems(this.#stored.get(), agreement => agreement.collectorId),
+  );
+  #storedRecentSales = createCachedValue(() =>
+    this.#stored.get().filter(this.#createRecentSaleFilter()),
+  );
+  #ownRecentSales = createCachedValue(() =>
+    sortNewestFirst(
+      this.#overlay(this.#storedRecentSales.get(), this.#createRecentSaleFilter()),
+    ),
+  );
+
+  constructor(account) {
+    this.#account = account;
+    this.#collection = account.database.collections.agreements;
+    this.#view = new RecordView(account, 'agreement', {
+      deriveFields: sale => deriveSaleFields(sale, this.#getGraceDays()),
+    });
+  }
+
+  get all() {
+    return this.#all.get();
+  }
+
+  get count() {
+    return this.#view.all.length;
+  }
+
+  get ownRecentSales() {
+    return this.#ownRecentSales.get();
+  }
+
+  /** The sales that the server has not accepted yet. */
+  get unsyncedSales() {
+    return [...this.#view.pending.values()];
+  }
+
+  getById(id) {
+    return this.#pending.get().get(id) ?? this.#collection.getById(id);
+  }
+
+  listByCustomer(customerId) {
+    return sortNewestFirst(
+      this.#overlay(
+        this.#collection.listByBucketField(customerId),
+        agreement => agreement.customerId === customerId,
+      ),
+    );
+  }
+
+  listByCollector(userId) {
+    return this.#overlay(
+      this.#storedByCollector.get().get(userId) ?? [],
+      agreement => agreement.collectorId === userId,
+    );
+  }
+
+  getSummary(agreement) {
+    return summarizeAgreement(agreement, this.#account.clock.today);
+  }
+
+  create({id, ...fields}) {
+    return this.#view.create(id, ({takeReceiptNumber}) => {
+      const sale = {
+        ...fields,
+        productName: this.#account.products.getById(fields.productId)?.name,
+        openingPaidPesewas: fields.saleDate
+          ? (fields.openingPaidPesewas ?? 0)
+          : undefined,
+      };
+      const hasReceipt = isNewSale(sale) && sale.depositPesewas > 0;
+      return hasReceipt
+        ? {...sale, depositReceiptNo: takeReceiptNumber()}
+        : sale;
+    });
+  }
+
+  #applyPaymentItems() {
+    const agreements = new Map(this.#view.pending);
+    const payloadsByAgreement = groupItems(
+      this.#account.outbox.listByEntity('payment').map(item => item.payload),
+      payload => payload.agreementId,
+    );
+    for (const [id, payloads] of payloadsByAgreement) {
+      const agreement = this.#view.getById(id);
+      if (agreement) {
+        const graceDays = this.#getGraceDays();
+        agreements.set(id, applyUnsyncedPayments(agreement, payloads, graceDays));
+      }
+    }
+    return agreements;
+  }
+
+  #overlay(agreements, isIncluded) {
+    const pending = [...this.#pending.get().values()].filter(isIncluded);
+    return pending.length > 0 ? mergeRecords(agreements, pending) : agreements;
+  }
+
+  #createRecentSaleFilter() {
+    const {userId, payments} = this.#account;
+    const fromDate = payments.recentFromDate;
+    return sale =>
+      sale.agentId === userId && sale.saleDate >= fromDate && isNewSale(sale);
+  }
+
+  #getGraceDays() {
+    return this.#account.database.state.firm.graceDays;
+  }
+}

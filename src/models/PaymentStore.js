@@ -1,0 +1,178 @@
+import {computed, makeObservable} from 'mobx';
+import {sortNewestFirst} from '../domain/collections';
+import {getBusinessDate} from '../domain/dates';
+import {getBalance} from '../domain/ledger';
+import {sumAmounts} from '../domain/money';
+import {AppError} from '../services/api/errors';
+import {getRecentFromDate} from '../services/storage/layout';
+import {RecordView} from './RecordView';
+
+const MAX_POSITION_AGE_MS = 300_000;
+
+function checkAmount(agreement, amountPesewas) {
+  if (!Number.isInteger(amountPesewas) || amountPesewas < 1) {
+    throw new AppError(
+      'validation_failed',
+      `amountPesewas must be a positive integer, received ${amountPesewas}`,
+      {field: 'amountPesewas'},
+    );
+  }
+  if (!agreement || agreement.cancelledAt) {
+    throw new AppError('agreement_closed', 'agreement is cancelled or missing');
+  }
+  const balancePesewas = getBalance(agreement);
+  if (amountPesewas > balancePesewas) {
+    throw new AppError(
+      'amount_above_balance',
+      `amountPesewas must be at most ${balancePesewas}, received ${amountPesewas}`,
+      {field: 'amountPesewas', balancePesewas},
+    );
+  }
+}
+
+export class PaymentStore {
+  #account;
+  #view;
+  #voidRequests;
+  #lastFix = null;
+
+  constructor(account) {
+    this.#account = account;
+    this.#view = new RecordView(account, 'payment', {
+      collectionName: 'recentPayments',
+      deriveFields: ({agreementId}) => ({
+        customerId: account.agreements.getById(agreementId)?.customerId,
+      }),
+    });
+    this.#voidRequests = new RecordView(account, 'voidRequest');
+    makeObservable(this, {
+      recentFromDate: computed,
+      ownRecent: computed,
+      ownToday: computed,
+      todayTotals: computed,
+    });
+  }
+
+  get recentFromDate() {
+    return getRecentFromDate(this.#account.clock.today);
+  }
+
+  get ownRecent() {
+    const fromDate = this.recentFromDate;
+    return sortNewestFirst(
+      this.#view.all.filter(payment => this.getDate(payment) >= fromDate),
+      'recordedAt',
+    );
+  }
+
+  get ownToday() {
+    const {today} = this.#account.clock;
+    return sortNewestFirst(this.#listOwnPayments(today, today), 'recordedAt');
+  }
+
+  get todayTotals() {
+    return this.getOwnTotals(this.#account.clock.today);
+  }
+
+  /** The payments that the server has not accepted yet. */
+  get unsynced() {
+    return [...this.#view.pending.values()];
+  }
+
+  getDate(payment) {
+    return payment.countedDate ?? getBusinessDate(payment.recordedAt);
+  }
+
+  getById(paymentId, customerId) {
+    return (
+      this.#view.getById(paymentId) ??
+      this.#account.history
+        .listRecords('payments', customerId)
+        .find(payment => payment.id === paymentId)
+    );
+  }
+
+  listByCustomer(customerId) {
+    const payments = this.#view.overlay(
+      this.#account.history.listRecords('payments', customerId),
+      payment => payment.customerId === customerId,
+    );
+    return sortNewestFirst(payments, 'recordedAt');
+  }
+
+  /** fromDate is recentFromDate or later. */
+  getOwnTotals(fromDate, toDate = this.#account.clock.today) {
+    const payments = this.#listOwnPayments(fromDate, toDate);
+    const deposits = this.#account.agreements.ownRecentSales
+      .filter(
+        sale =>
+          sale.depositPesewas > 0 &&
+          sale.cancelOutcome !== 'mistake' &&
+          sale.saleDate >= fromDate &&
+          sale.saleDate <= toDate,
+      )
+      .map(sale => ({
+        amountPesewas: sale.depositPesewas,
+        method: sale.depositMethod,
+      }));
+    const sumByMethod = (records, method) =>
+      sumAmounts(records.filter(record => record.method === method));
+    return {
+      collectedPesewas: sumAmounts(payments),
+      paymentCount: payments.length,
+      cashPesewas: sumByMethod(payments, 'cash'),
+      momoPesewas: sumByMethod(payments, 'momo'),
+      depositsPesewas: sumAmounts(deposits),
+      depositCount: deposits.length,
+      cashDepositsPesewas: sumByMethod(deposits, 'cash'),
+      momoDepositsPesewas: sumByMethod(deposits, 'momo'),
+    };
+  }
+
+  /** Starts to look for the position of the next payment. Without one, the payment has no coordinates. */
+  async preparePosition({shouldPrompt = false} = {}) {
+    const {location, getCurrentTime} = this.#account.services;
+    this.#lastFix = null;
+    const {status, lat, lng} = await location.getPosition({shouldPrompt});
+    if (status === 'found') {
+      this.#lastFix = {position: {lat, lng}, time: getCurrentTime()};
+    }
+  }
+
+  record({id, agreementId, amountPesewas, method, reference}) {
+    return this.#view.create(id, ({timestamp, takeReceiptNumber}) => {
+      checkAmount(this.#account.agreements.getById(agreementId), amountPesewas);
+      return {
+        ...this.#getRecentPosition(),
+        agreementId,
+        amountPesewas,
+        method,
+        reference,
+        receiptNo: takeReceiptNumber(),
+        recordedAt: timestamp,
+      };
+    });
+  }
+
+  requestVoid({id, paymentId, reason}) {
+    return this.#voidRequests.create(id, () => ({paymentId, reason}));
+  }
+
+  getVoidRequest(paymentId) {
+    return sortNewestFirst(
+      this.#voidRequests.all.filter(request => request.paymentId === paymentId),
+    )[0];
+  }
+
+  #listOwnPayments(fromDate, toDate) {
+    return this.#view.all.filter(payment => {
+      const date = this.getDate(payment);
+      return !payment.voidedAt && date >= fromDate && date <= toDate;
+    });
+  }
+
+  #getRecentPosition() {
+    const ageMs = this.#account.services.getCurrentTime() - this.#lastFix?.time;
+    return ageMs <= MAX_POSITION_AGE_MS ? this.#lastFix.position : null;
+  }
+}
