@@ -54,7 +54,10 @@ export function updateSortedItems(sortedItems, items, getKey) {
   let keptIndex = 0;
   for (const item of sortItems([...newItems], getKey)) {
     const key = getKey(item);
-    while (keptIndex < keptItems.length && getKey(keptItems[keptIndex]) <= key) {
+    while (
+      keptIndex < keptItems.length &&
+      getKey(keptItems[keptIndex]) <= key
+    ) {
       result.push(keptItems[keptIndex++]);
     }
     result.push(item);

@@ -61,7 +61,10 @@ export class AgreementStore {
   );
   #ownRecentSales = createCachedValue(() =>
     sortNewestFirst(
-      this.#overlay(this.#storedRecentSales.get(), this.#createRecentSaleFilter()),
+      this.#overlay(
+        this.#storedRecentSales.get(),
+        this.#createRecentSaleFilter(),
+      ),
     ),
   );
 
@@ -140,7 +143,10 @@ export class AgreementStore {
       const agreement = this.#view.getById(id);
       if (agreement) {
         const graceDays = this.#getGraceDays();
-        agreements.set(id, applyUnsyncedPayments(agreement, payloads, graceDays));
+        agreements.set(
+          id,
+          applyUnsyncedPayments(agreement, payloads, graceDays),
+        );
       }
     }
     return agreements;

@@ -68,7 +68,10 @@ export class CustomerStore {
 
   getSummary(customerId) {
     const {agreements, clock} = this.#account;
-    return summarizeCustomer(agreements.listByCustomer(customerId), clock.today);
+    return summarizeCustomer(
+      agreements.listByCustomer(customerId),
+      clock.today,
+    );
   }
 
   findDuplicates({phone, nationalId, excludeId}) {

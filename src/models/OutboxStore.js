@@ -129,7 +129,8 @@ export class OutboxStore {
   }
 
   isKeptForReview(item) {
-    const isMoney = item.entity === 'payment' || item.payload.depositPesewas > 0;
+    const isMoney =
+      item.entity === 'payment' || item.payload.depositPesewas > 0;
     return isRefused(item) && isMoney;
   }
 

@@ -59,7 +59,9 @@ export class LocalDatabase {
         const keys = bucketIds.map(id => this.#getKey(collection, id));
         const values = await this.store.readValues(keys);
         collection.setBuckets(
-          new Map(bucketIds.map((id, index) => [id, values[keys[index]] ?? []])),
+          new Map(
+            bucketIds.map((id, index) => [id, values[keys[index]] ?? []]),
+          ),
         );
       }),
     );

@@ -70,7 +70,10 @@ export class ResidentCollection {
     );
     for (const [bucketId, newRecords] of groups) {
       const records = buckets.get(bucketId) ?? this.#getBucket(bucketId);
-      buckets.set(bucketId, mergeRecords(records.filter(isIncluded), newRecords));
+      buckets.set(
+        bucketId,
+        mergeRecords(records.filter(isIncluded), newRecords),
+      );
     }
     return buckets;
   }

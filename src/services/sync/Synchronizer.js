@@ -50,7 +50,8 @@ export class Synchronizer {
       if (!hasMore && this.#database.state.hasStaleRecords) {
         await requeueLostRecords(this.#database, this.#services);
       }
-      hasMore ||= selectBatch(this.#database.state.outbox, new Set()).length > 0;
+      hasMore ||=
+        selectBatch(this.#database.state.outbox, new Set()).length > 0;
     }
   }
 
@@ -66,7 +67,9 @@ export class Synchronizer {
     const skippedIds = new Set();
     let itemError = null;
     let batch;
-    while ((batch = selectBatch(this.#database.state.outbox, skippedIds)).length) {
+    while (
+      (batch = selectBatch(this.#database.state.outbox, skippedIds)).length
+    ) {
       try {
         await this.#pushBatch(batch);
       } catch (error) {
@@ -128,7 +131,11 @@ export class Synchronizer {
     await this.#database.commit(state => ({
       ...buildChangesUpdate(state, changes),
       progress: hasMore
-        ? {...state.progress, cursor, firstSync: firstSync ?? state.progress.firstSync}
+        ? {
+            ...state.progress,
+            cursor,
+            firstSync: firstSync ?? state.progress.firstSync,
+          }
         : {cursor, isComplete: true, lastSyncAt: this.#getTimestamp()},
     }));
     const skewMs = Math.abs(serverTime - this.#services.getCurrentTime());

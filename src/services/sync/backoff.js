@@ -6,6 +6,9 @@ const MAX_DELAY_MS = 60_000;
  * @type {(failureCount: number) => number}
  */
 export function getRetryDelayMs(failureCount) {
-  const delayMs = Math.min(BASE_DELAY_MS * 2 ** (failureCount - 1), MAX_DELAY_MS);
+  const delayMs = Math.min(
+    BASE_DELAY_MS * 2 ** (failureCount - 1),
+    MAX_DELAY_MS,
+  );
   return delayMs * (0.5 + Math.random() / 2);
 }

@@ -65,7 +65,10 @@ function listLostWrites({user, entity, stale, current, createUuid}) {
       });
     }
   }
-  if (isOwnCompletedTask(user, stale) && (current?.status ?? 'open') === 'open') {
+  if (
+    isOwnCompletedTask(user, stale) &&
+    (current?.status ?? 'open') === 'open'
+  ) {
     const payload = {status: 'done', doneNote: stale.doneNote};
     writes.push({entity, recordId: stale.id, op: 'update', payload});
   }
@@ -92,7 +95,9 @@ export async function requeueLostRecords(database, services) {
         isAuthor(user, entity, record) || isOwnCompletedTask(user, record),
     );
     writes.push(
-      pairs.flatMap(pair => listLostWrites({...pair, user, entity, createUuid})),
+      pairs.flatMap(pair =>
+        listLostWrites({...pair, user, entity, createUuid}),
+      ),
     );
   }
 

@@ -60,7 +60,10 @@ export function selectBatch(items, skippedIds) {
     if (item.status === 'failed' || skippedIds.has(item.id)) {
       // A later edit must not overtake this one.
       blockedRecordIds.add(item.recordId);
-    } else if (item.status === 'pending' && !blockedRecordIds.has(item.recordId)) {
+    } else if (
+      item.status === 'pending' &&
+      !blockedRecordIds.has(item.recordId)
+    ) {
       batch.push(item);
     }
   }
