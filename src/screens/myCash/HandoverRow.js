@@ -5,7 +5,7 @@ import {syncStrings} from '../../constants/strings/sync';
 import {formatDate, getBusinessDate} from '../../domain/dates';
 import {formatAmount} from '../../domain/money';
 
-function getStatusBadge({
+export function getHandoverBadge({
   confirmedAt,
   countedPesewas,
   declaredPesewas,
@@ -30,7 +30,7 @@ function getStatusBadge({
 }
 
 export const HandoverRow = memo(function HandoverRow({handover}) {
-  const badge = getStatusBadge(handover);
+  const badge = getHandoverBadge(handover);
   const countText = handover.confirmedAt
     ? strings.counted(formatAmount(handover.countedPesewas))
     : strings.notCounted;
