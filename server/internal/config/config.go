@@ -24,10 +24,10 @@ type Config struct {
 	TrustedProxies []string   `env:"TRUSTED_PROXIES"`
 	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"info"`
 	TokenSecret    string     `env:"TOKEN_SECRET,notEmpty"`
-	RedisURL       string     `env:"REDIS_URL,notEmpty"`
 	Database       Database
-	SMTP           SMTP `envPrefix:"SMTP_"`
-	S3             S3   `envPrefix:"S3_"`
+	Redis          Redis `envPrefix:"REDIS_"`
+	SMTP           SMTP  `envPrefix:"SMTP_"`
+	S3             S3    `envPrefix:"S3_"`
 }
 
 // Database holds the settings that reading the stored records needs.
@@ -36,6 +36,12 @@ type Database struct {
 	PoolSize        int      `env:"DATABASE_POOL_SIZE" envDefault:"20"`
 	EncryptionKeys  []string `env:"ENCRYPTION_KEYS,notEmpty"`
 	EncryptionKeyID uint8    `env:"ENCRYPTION_KEY_ID" envDefault:"1"`
+}
+
+// Redis holds the settings of the job queue.
+type Redis struct {
+	URL   string `env:"URL,notEmpty"`
+	Queue string `env:"QUEUE" envDefault:"kakra"`
 }
 
 // SMTP holds the settings of the mail server.

@@ -89,11 +89,7 @@ func (tx *Tx) ReplaceInvite(invite domain.Invite, codeHash []byte) error {
 
 // DeleteInvite returns a not_found Error when the firm has no such invite.
 func (tx *Tx) DeleteInvite(id uuid.UUID) error {
-	result := tx.scope().Where("id = ?", id).Delete(&inviteRow{})
-	if result.Error == nil && result.RowsAffected == 0 {
-		return domain.NewNotFoundError("id")
-	}
-	return result.Error
+	return requireAffectedRow(tx.scope().Where("id = ?", id).Delete(&inviteRow{}), "id")
 }
 
 // DeleteInvitesCreatedBy revokes the user's unused invites.

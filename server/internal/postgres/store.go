@@ -101,6 +101,24 @@ func (s *Store) ChangeSyncEpoch(ctx context.Context) (int64, error) {
 	return epoch, err
 }
 
+// DeleteExpiredRows removes the rows that every query already ignores.
+func (s *Store) DeleteExpiredRows(ctx context.Context, now time.Time) error {
+	for _, table := range []string{"invites", "reset_codes", "reset_requests", "rate_limits"} {
+		if err := s.db.WithContext(ctx).Exec("DELETE FROM "+table+" WHERE expires_at <= ?", now).Error; err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// requireAffectedRow turns a statement that matched no row into the not_found Error for field.
+func requireAffectedRow(result *gorm.DB, field string) error {
+	if result.Error == nil && result.RowsAffected == 0 {
+		return domain.NewNotFoundError(field)
+	}
+	return result.Error
+}
+
 // mapNotFound turns a missing row into the not_found Error for field.
 func mapNotFound(err error, field string) error {
 	if errors.Is(err, gorm.ErrRecordNotFound) {

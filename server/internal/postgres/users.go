@@ -29,11 +29,13 @@ func (s *Store) FindUserByID(ctx context.Context, id uuid.UUID) (domain.User, er
 
 // FindUserByLogin searches every firm for login.Identifier().
 func (s *Store) FindUserByLogin(ctx context.Context, login domain.Login) (domain.User, error) {
+	return takeUser(s.whereLogin(ctx, login))
+}
+
+func (s *Store) whereLogin(ctx context.Context, login domain.Login) *gorm.DB {
 	// The comparisons with '' select the partial indexes.
-	return takeUser(s.db.WithContext(ctx).Where(
-		"(email <> '' AND email = @identifier) OR (phone <> '' AND phone = @identifier)",
-		map[string]any{"identifier": login.Identifier()},
-	))
+	return s.db.WithContext(ctx).
+		Where("(email <> '' AND email = ?) OR (phone <> '' AND phone = ?)", login.Identifier(), login.Identifier())
 }
 
 // SetLastSyncTime takes neither the firm's lock nor a change number, since the value is not synced.

@@ -69,6 +69,11 @@ func (s *Service) CheckReadiness(ctx context.Context) error {
 	return s.store.Ping(ctx)
 }
 
+// DeleteExpiredRecords removes expired invites, reset codes, reset requests and rate limit counters.
+func (s *Service) DeleteExpiredRecords(ctx context.Context) error {
+	return s.store.DeleteExpiredRows(ctx, s.now())
+}
+
 // now has PostgreSQL's precision, so that a time is equal before and after it is stored.
 func (s *Service) now() time.Time {
 	return s.clock().UTC().Truncate(time.Microsecond)
