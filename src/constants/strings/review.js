@@ -84,5 +84,5 @@ export const reviewStrings = {
   noteRequired: 'Say why, in a few words.',
   confirm: 'Save decision',
   resolved: 'Decision saved',
-  resolvedBy: (outcome, name, moment) => `${outcome} by ${name}, ${moment}`,
+  resolvedBy: (outcome, name, moment) => name ? `${outcome} by ${name}, ${moment}` : `${outcome} ${moment}`,
 };

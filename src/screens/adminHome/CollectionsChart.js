@@ -13,9 +13,7 @@ export function CollectionsChart({weeks, range, today}) {
   const selectedWeek = weeks[selectedIndex];
   const totalPesewas = sumAmounts(weeks);
   const rangeText = formatDateRange(range, today);
-  const bestWeek = weeks.reduce((best, week) =>
-    week.amountPesewas > best.amountPesewas ? week : best,
-  );
+  const [bestWeek] = [...weeks].sort((first, second) => second.amountPesewas - first.amountPesewas);
 
   return (
     <ChartCard

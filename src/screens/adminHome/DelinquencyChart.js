@@ -23,7 +23,7 @@ export function DelinquencyChart({trend, today}) {
       }
       figure={
         <Text variant="figure">
-          {formatRate((selectedPoint ?? lastPoint).rate, 1)}
+          {formatRate((selectedPoint ?? lastPoint)?.rate ?? null, 1)}
         </Text>
       }
       emptyMessage={trend.every(point => point.rate === 0) && strings.empty}
