@@ -1186,6 +1186,7 @@ components:
           type: array
           items: {$ref: '#/components/schemas/Payment'}
     AgreementDetail:
+      x-go-type: AgreementWithState
       allOf:
       - {$ref: '#/components/schemas/Agreement'}
       - {$ref: '#/components/schemas/AgreementState'}
@@ -1606,15 +1607,17 @@ components:
           x-oapi-codegen-extra-tags: {binding: required}
     OutboxItem:
       type: object
+      description: Each item is decoded and validated on its own. A malformed `id` fails the whole request.
       required: [id, entity, recordId, op, payload, createdAt]
       properties:
         id: {type: string, format: uuid}
         entity: {$ref: '#/components/schemas/OutboxEntity'}
-        recordId: {type: string, format: uuid}
+        recordId: {type: string, format: uuid, x-go-type: json.RawMessage}
         op:
           type: string
           enum: [create, update]
         payload:
+          x-go-type: json.RawMessage
           anyOf:
           - {$ref: '#/components/schemas/ProductPayload'}
           - {$ref: '#/components/schemas/ProductUpdatePayload'}
@@ -1627,7 +1630,7 @@ components:
           - {$ref: '#/components/schemas/TaskUpdatePayload'}
           - {$ref: '#/components/schemas/HandoverPayload'}
           - {$ref: '#/components/schemas/VoidRequestPayload'}
-        createdAt: {type: string, format: date-time}
+        createdAt: {type: string, format: date-time, x-go-type: json.RawMessage}
     OutboxRequest:
       type: object
       description: At most 200 items and 1 MB.
@@ -1765,7 +1768,8 @@ components:
           format: int64
           minimum: 0
           maximum: 1000000000
-          x-oapi-codegen-extra-tags: {binding: 'min=0,max=1000000000'}
+          x-go-type: '*int64'
+          x-oapi-codegen-extra-tags: {binding: 'required,min=0,max=1000000000'}
     FeedItem:
       type: object
       required: [type, id, customerId, customerName, agentId, agentName, occurredAt, receivedAt]

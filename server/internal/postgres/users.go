@@ -79,3 +79,12 @@ func (tx *Tx) UpdateUser(user *domain.User) error {
 		"change_number":  user.ChangeNumber,
 	}).Error
 }
+
+func (r userRow) getID() uuid.UUID {
+	return r.ID
+}
+
+// FindUsers returns those of ids that are the firm's users.
+func (tx *Tx) FindUsers(ids []uuid.UUID) (map[uuid.UUID]domain.User, error) {
+	return findRecordsByID(tx, "users", ids, func(row *userRow) (domain.User, error) { return domain.User(*row), nil })
+}

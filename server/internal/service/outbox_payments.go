@@ -1,0 +1,109 @@
+package service
+
+import (
+	"reflect"
+	"strings"
+
+	"github.com/google/uuid"
+
+	"kakra/server/internal/domain"
+)
+
+// createPayment never refuses money for a known agreement. It flags what an Admin should look at.
+func (b *outboxBatch) createPayment(item *domain.DecodedItem, payload *domain.PaymentPayload) error {
+	payment := domain.Payment{
+		ID: item.RecordID, AgreementID: payload.AgreementID, AgentID: b.actor.UserID, AmountPesewas: payload.AmountPesewas,
+		Method: payload.Method, ReceiptNo: payload.ReceiptNo, Reference: payload.Reference,
+		Location: payload.GetLocation(), RecordedAt: item.RecordedAt,
+	}
+	if stored, exists := b.payments.get(payment.ID); exists {
+		// A repeat does not carry the fields that the server sets.
+		payment.CustomerID, payment.ReceivedAt, payment.CountedDate = stored.CustomerID, stored.ReceivedAt, stored.CountedDate
+		payment.CreatedNumber, payment.VoidedAt, payment.VoidReason = stored.CreatedNumber, stored.VoidedAt, stored.VoidReason
+		return requireSameContent(payment.ID, stored, payment)
+	}
+	agreement, exists := b.agreements.get(payment.AgreementID)
+	if !exists {
+		return domain.NewNotFoundError("agreementId")
+	}
+
+	isClockSkewed := b.isClockSkewed || agreement.IsImplausiblePaymentTime(payment.RecordedAt, b.now)
+	payment.CountedDate = domain.DateOf(domain.EarlierTime(payment.RecordedAt, b.now))
+	if isClockSkewed {
+		payment.CountedDate = domain.DateOf(b.now)
+	}
+	payment.CustomerID, payment.ReceivedAt, payment.CreatedNumber = agreement.CustomerID, b.now, b.tx.NextChangeNumber()
+	b.payments.put(payment.ID, payment)
+
+	// The running total finds overpayments. saveLedgers computes the rest of the state.
+	agreement.TotalPaidPesewas += payment.AmountPesewas
+	b.agreements.put(agreement.ID, agreement)
+
+	b.flagPaymentIf(agreement.CreditPesewas() > 0, payment.ID, domain.ReviewOverpayment)
+	b.flagPaymentIf(agreement.CancelledAt != nil, payment.ID, domain.ReviewCancelledAgreement)
+	b.flagPaymentIf(isClockSkewed, payment.ID, domain.ReviewClockSkew)
+	b.flagPaymentIf(b.actor.DeactivatedAt != nil, payment.ID, domain.ReviewReceivedAfterDeactivation)
+	b.flagPaymentIf(b.useReference(&payment), payment.ID, domain.ReviewDuplicateReference)
+	return nil
+}
+
+func (b *outboxBatch) flagPaymentIf(isFlagged bool, paymentID uuid.UUID, kind domain.ReviewKind) {
+	if !isFlagged {
+		return
+	}
+	id := uuid.New()
+	b.reviews.put(id, domain.Review{
+		ID: id, Kind: kind, Entity: domain.EntityPayment, RecordID: paymentID, AgentID: b.actor.UserID, CreatedAt: b.now,
+	})
+}
+
+func (b *outboxBatch) loadUsedReferences() error {
+	references, err := b.tx.FindUsedReferences(b.references)
+	for _, reference := range references {
+		b.usedReferences[strings.ToUpper(reference)] = true
+	}
+	return err
+}
+
+// useReference marks the payment's mobile money reference as used, and reports whether it already was.
+func (b *outboxBatch) useReference(payment *domain.Payment) (isDuplicate bool) {
+	if payment.Method != domain.MethodMomo || payment.Reference == "" {
+		return false
+	}
+	reference := strings.ToUpper(payment.Reference)
+	isDuplicate = b.usedReferences[reference]
+	b.usedReferences[reference] = true
+	return isDuplicate
+}
+
+// createVoidRequest stores the request as a review item, which is closed at once if the payment is already voided.
+func (b *outboxBatch) createVoidRequest(item *domain.DecodedItem, payload *domain.VoidRequestPayload) error {
+	review := domain.Review{
+		ID: item.RecordID, Kind: domain.ReviewVoidRequested, Entity: domain.EntityPayment, RecordID: payload.PaymentID,
+		AgentID: b.actor.UserID, CreatedAt: b.now,
+		ReviewDetails: domain.ReviewDetails{Reason: payload.Reason, RequestedAt: item.RecordedAt},
+	}
+	if stored, exists := b.reviews.get(review.ID); exists {
+		if stored.Kind != review.Kind || stored.RecordID != review.RecordID || stored.AgentID != review.AgentID {
+			return newConflictError("recordId", review.ID)
+		}
+		return nil
+	}
+	payment, exists := b.payments.get(payload.PaymentID)
+	if !exists {
+		return domain.NewNotFoundError("paymentId")
+	}
+	if payment.VoidedAt != nil {
+		review.Resolve(domain.ResolutionVoid, "", nil, b.now)
+	}
+	b.reviews.put(review.ID, review)
+	return nil
+}
+
+// requireSameContent accepts a repeat of an insert-only record under a new item id, unless the record differs.
+func requireSameContent[Record any](id uuid.UUID, stored, received Record) error {
+	if !reflect.DeepEqual(stored, received) {
+		return newConflictError("recordId", id)
+	}
+	return nil
+}
