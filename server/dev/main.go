@@ -100,8 +100,13 @@ func runServer(ctx context.Context, inbox *standins.SMTP, settings config.Config
 	defer server.Store.Close()
 	server.Handler = addMailRoute(server.Handler, inbox)
 
+	if *benchmarkSize != "" {
+		return seedBenchmarkFirm(ctx, server.Service)
+	}
 	if *shouldSeed {
-		fmt.Println("No demo firm is available.")
+		if err := seedDemoFirm(ctx, server.Service); err != nil {
+			return err
+		}
 	}
 	listeners, err := app.Listen(settings)
 	if err != nil {
