@@ -11,6 +11,14 @@ const reuseExistingServer = Boolean(process.env.E2E_REUSE_SERVERS);
 
 export default defineConfig({
   testDir: 'e2e',
+  projects: [
+    {name: 'tests', testMatch: '**/*.spec.js'},
+    {
+      name: 'screenshots',
+      testMatch: '**/gallery/screenshots.js',
+      timeout: 600_000,
+    },
+  ],
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,

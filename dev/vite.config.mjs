@@ -4,6 +4,9 @@ import {rnw} from 'vite-plugin-rnw';
 
 const {PORT = 8080, PREVIEW_PORT = 5173} = process.env;
 
+const resolvePreviewPath = name =>
+  fileURLToPath(new URL(`preview/${name}`, import.meta.url));
+
 // A browser cannot set a WebSocket's headers, so the preview sends the token
 // as the subprotocol and the proxy moves it to the header that the API reads.
 function forwardSocketToken(proxy) {
@@ -32,7 +35,7 @@ const serverOptions = {
 };
 
 export default defineConfig({
-  root: fileURLToPath(new URL('preview', import.meta.url)),
+  root: resolvePreviewPath('.'),
   plugins: [rnw({babel: {plugins: ['react-native-worklets/plugin']}})],
   clearScreen: false,
   server: serverOptions,
@@ -40,6 +43,9 @@ export default defineConfig({
   build: {
     outDir: '../../build/preview',
     emptyOutDir: true,
+    rolldownOptions: {
+      input: ['index.html', 'gallery.html'].map(resolvePreviewPath),
+    },
     chunkSizeWarningLimit: 4000,
     reportCompressedSize: false,
   },

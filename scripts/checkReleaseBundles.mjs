@@ -11,8 +11,8 @@ const HERMESC_DIRECTORY = {linux: 'linux64-bin', darwin: 'osx-bin'}[
   process.platform
 ];
 
-// Every test login is at a domain that is reserved for examples.
-const TEST_LOGIN = /[\w.-]+@[\w.-]*(\.test|example\.com)\b/;
+const demoLogins = JSON.parse(readFileSync('dev/demoLogins.json', 'utf8'));
+const demoCredentials = Object.values(demoLogins).flatMap(Object.values);
 
 function buildBundle(platform, bundlePath) {
   execFileSync(
@@ -56,9 +56,10 @@ function checkContent(bundlePath) {
   if (source) {
     throw new Error(`${bundlePath} holds the development file ${source}`);
   }
-  const login = TEST_LOGIN.exec(readFileSync(bundlePath, 'utf8'));
-  if (login) {
-    throw new Error(`${bundlePath} holds the test login ${login[0]}`);
+  const code = readFileSync(bundlePath, 'utf8');
+  const credential = demoCredentials.find(text => code.includes(text));
+  if (credential) {
+    throw new Error(`${bundlePath} holds the demo credential ${credential}`);
   }
 }
 
