@@ -1,0 +1,70 @@
+import {expect, test} from './support';
+
+async function openSettings(phone) {
+  await phone.getTab('Menu').click();
+  await phone.getButton('Settings').click();
+}
+
+async function completeTaskOffline(phone, task) {
+  await phone.getButton(task.title).click();
+  await phone.goOffline();
+  await phone.getButton('Mark as done').click();
+  await expect(phone.getText('1 item waiting to sync')).toBeVisible();
+}
+
+async function listTaskStatuses(admin) {
+  const {items} = await admin.sendRequest('GET', '/tasks');
+  return items.map(task => task.status);
+}
+
+test('an item that the server refused is listed, and sent by Try again', async ({
+  admin,
+  worker,
+  openDevice,
+}) => {
+  const task = await admin.createTask(worker);
+  const otherWorker = await admin.createWorker({name: 'Esi Owusu'});
+  const assignTask = ({id}) =>
+    admin.sendRequest('PUT', `/tasks/${task.id}`, {
+      ...task,
+      id: undefined,
+      assigneeId: id,
+    });
+  const phone = await openDevice(worker);
+  await completeTaskOffline(phone, task);
+  await assignTask(otherWorker);
+  await phone.goOnline();
+  await expect(phone.getText('1 item could not be sent.')).toBeVisible();
+  await phone.getButton(/^View$/).click();
+  await expect(phone.getText('Change to a task')).toBeVisible();
+
+  await assignTask(worker);
+  await phone.getButton('Try again').click();
+
+  await expect.poll(() => listTaskStatuses(admin)).toEqual(['done']);
+  await expect(phone.getText('Change to a task')).toBeHidden();
+});
+
+test('an unsent item survives signing out and is sent at the next sign-in', async ({
+  admin,
+  worker,
+  openDevice,
+}) => {
+  const task = await admin.createTask(worker);
+  const phone = await openDevice(worker);
+  await completeTaskOffline(phone, task);
+  await openSettings(phone);
+  await phone.getButton('Sign out').click();
+  await expect(
+    phone.getText('The office has not received 1 item yet.'),
+  ).toBeVisible();
+  await phone.getButton('Sign out anyway').click();
+  await expect(phone.getText('Welcome to Kakra')).toBeVisible();
+
+  await phone.goOnline();
+  await phone.getField('Email or phone').fill(worker.email);
+  await phone.getField('Password').fill(worker.password);
+  await phone.getButton('Sign in').click();
+
+  await expect.poll(() => listTaskStatuses(admin)).toEqual(['done']);
+});

@@ -1,0 +1,96 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {renderScreen} from '../../../dev/renderScreen';
+import {fillFields, pressButton} from '../../../dev/testing/screenActions';
+import {createTestSale, recordTestPayment} from '../../../dev/testing/testFirm';
+import {routes} from '../../constants/routes';
+
+async function recordOfflinePayment({device}) {
+  const {agreement} = await createTestSale(device);
+  device.setOnline(false);
+  await recordTestPayment(device, agreement, 12_000);
+}
+
+async function createRejectedProduct({root}) {
+  await root.products.create({name: 'R'.repeat(101), cashPricePesewas: 9000});
+  await root.sync.syncNow();
+}
+
+test('shows the time of the last sync', async () => {
+  await renderScreen(routes.Settings);
+
+  expect(screen.getByText('Today, 09:00')).toBeOnTheScreen();
+});
+
+test('says that Sync now needs internet while offline', async () => {
+  await renderScreen(routes.Settings, {prepare: recordOfflinePayment});
+
+  expect(
+    screen.getByRole('button', {name: 'Sync now (needs internet)'}),
+  ).toBeDisabled();
+});
+
+test('warns about unsent items before signing out', async () => {
+  await renderScreen(routes.Settings, {prepare: recordOfflinePayment});
+
+  await pressButton('Sign out');
+
+  expect(
+    screen.getByText(/The office has not received 1 item yet/),
+  ).toBeOnTheScreen();
+});
+
+test('sends a rejected item once it is corrected', async () => {
+  const {root} = await renderScreen(routes.Settings, {
+    role: 'admin',
+    prepare: createRejectedProduct,
+  });
+
+  await pressButton('Correct');
+  await fillFields({'Product name': 'Radio'});
+  await pressButton('Save product');
+
+  await waitFor(() => expect(root.outbox.unsentCount).toBe(0));
+  expect(root.products.all.map(product => product.name)).toEqual([
+    'Chest freezer',
+    'Radio',
+  ]);
+});
+
+test('removes a rejected item after a confirmation', async () => {
+  await renderScreen(routes.Settings, {
+    role: 'admin',
+    prepare: createRejectedProduct,
+  });
+
+  await pressButton('Remove');
+  await pressButton('Yes, remove it');
+
+  await waitFor(() =>
+    expect(screen.queryByText('Could not be sent')).toBeNull(),
+  );
+});
+
+test('reports a wrong current password beside its field', async () => {
+  await renderScreen(routes.ChangePassword);
+  await fillFields({
+    'Current password': 'not the password',
+    'New password': 'a new password',
+  });
+
+  await pressButton('Save new password');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    'This is not your current password.',
+  );
+});
+
+test('shows a changed name on the Menu', async () => {
+  await renderScreen(routes.Profile);
+  await fillFields({'Your name': 'Kofi Ɔpɔku'});
+
+  await pressButton('Save changes');
+
+  expect(
+    await screen.findByRole('button', {name: /Kofi Ɔpɔku/}),
+  ).toBeOnTheScreen();
+});
