@@ -26,5 +26,10 @@ CREATE TABLE daily_figures (
 
 CREATE INDEX daily_figures_by_date ON daily_figures (firm_id, date);
 
+-- Without these, a feed filter that matches few payments reads all of the firm's payments.
+CREATE INDEX payments_by_agent ON payments (firm_id, agent_id, created_number);
+CREATE INDEX payments_by_date ON payments (firm_id, counted_date);
+
 -- +goose Down
+DROP INDEX payments_by_agent, payments_by_date;
 DROP TABLE daily_figures;

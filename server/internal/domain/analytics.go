@@ -14,6 +14,9 @@ const (
 	ForecastDayCount      = 90
 )
 
+// MonthLayout is the time layout of a month, YYYY-MM.
+const MonthLayout = "2006-01"
+
 // DateRange includes both of its dates.
 type DateRange struct {
 	From Date
@@ -49,8 +52,8 @@ type Analytics struct {
 	CollectedInPeriodPesewas int64
 	ArrearsPesewas           int64
 	OnTimeRate               *float64
-	OpenReviewCount          int
-	UnconfirmedHandoverCount int
+	OpenReviewCount          int64
+	UnconfirmedHandoverCount int64
 	WeeklyCollections        []DatedAmount
 	DelinquencyTrend         []DatedRate
 	Forecast                 []DatedAmount
@@ -67,6 +70,25 @@ func (f Figures) OnTimeRate() *float64 {
 		return nil
 	}
 	return new(computeRate(f.OnTimeCount, f.DueCount))
+}
+
+// GetTrendRange fills in absent dates with the 12 weeks that end today. A range never ends after today.
+func GetTrendRange(from, to *Date, today Date) (DateRange, error) {
+	period := DateRange{To: today}
+	if to != nil {
+		period.To = min(*to, today)
+	}
+	period.From = period.To.WeekStart().AddDays(-(DefaultTrendWeekCount - 1) * daysPerWeek)
+	if from != nil {
+		period.From = *from
+	}
+	if period.From > period.To {
+		return period, NewValidationError("from", "from must not be after %s, received %s", period.To, period.From)
+	}
+	if dayCount := int(period.To-period.From) + 1; dayCount > MaxTrendWeekCount*daysPerWeek {
+		return period, NewValidationError("from", "from and to must span at most %d weeks, received %d days", MaxTrendWeekCount, dayCount)
+	}
+	return period, nil
 }
 
 // GetOnTimeRange returns the due dates that the on-time rate covers.
