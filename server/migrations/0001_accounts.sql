@@ -21,8 +21,8 @@ CREATE TABLE users (
     phone text NOT NULL,
     role text NOT NULL CHECK (role IN ('admin', 'worker')),
     password_hash text NOT NULL,
-    -- Incrementing it revokes the user's tokens.
-    token_version integer NOT NULL,
+    -- Raising it revokes the user's tokens.
+    token_version bigint NOT NULL,
     deactivated_at timestamptz,
     last_sync_at timestamptz,
     created_at timestamptz NOT NULL,

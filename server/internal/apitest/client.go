@@ -31,9 +31,10 @@ type Client struct {
 
 // Response is a response whose body has been read.
 type Response struct {
-	Status int
-	Header http.Header
-	Body   []byte
+	Status        int
+	Header        http.Header
+	Body          []byte
+	WasCompressed bool
 
 	t testing.TB
 }
@@ -95,7 +96,9 @@ func (c *Client) TrySend(method, path, contentType string, body io.Reader) (*Res
 	}
 	defer response.Body.Close()
 	content, err := io.ReadAll(response.Body)
-	return &Response{Status: response.StatusCode, Header: response.Header, Body: content, t: c.server.t}, err
+	return &Response{
+		Status: response.StatusCode, Header: response.Header, Body: content, WasCompressed: response.Uncompressed, t: c.server.t,
+	}, err
 }
 
 // Via returns the same device, connected to another server process.

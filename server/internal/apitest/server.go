@@ -23,11 +23,13 @@ import (
 	"kakra/server/internal/service"
 )
 
+// The secrets of every test server.
 const (
-	tokenSecret   = "a token secret for the tests only"
-	encryptionKey = "1:AAECAwQFBgcICQoLDA0ODxAREhMUFRYXGBkaGxwdHh8="
-	poolSize      = 10
+	TokenSecret   = "a token secret for the tests only"
+	EncryptionKey = "1:AAECAwQFBgcICQoLDA0ODxAREhMUFRYXGBkaGxwdHh8="
 )
+
+const poolSize = 10
 
 // sharedOptions holds the dependencies that Run sets up once for all of a package's tests.
 var sharedOptions service.Options
@@ -61,7 +63,7 @@ func runWithDatabase(m *testing.M) (err error) {
 
 	ctx, cancel := context.WithCancel(context.Background())
 	defer cancel()
-	keyring, err := encryption.NewKeyring([]string{encryptionKey}, 1)
+	keyring, err := encryption.NewKeyring([]string{EncryptionKey}, 1)
 	if err != nil {
 		return err
 	}
@@ -78,6 +80,11 @@ func runWithDatabase(m *testing.M) (err error) {
 	return nil
 }
 
+// Connect returns a Server for a process that the test started itself. Only its URL is set.
+func Connect(t testing.TB, url string) *Server {
+	return &Server{URL: url, t: t}
+}
+
 // NewServer starts a server that stops with the test. It prints server failures to the test's output.
 func NewServer(t testing.TB) *Server {
 	t.Helper()
@@ -85,7 +92,7 @@ func NewServer(t testing.TB) *Server {
 	require.NotNil(t, options.Store, "TestMain must call apitest.Run")
 	server := &Server{Clock: NewClock(), TokenClock: NewClock(), Store: options.Store, SQL: options.Store.Pool(), t: t}
 	options.Clock = server.Clock.Now
-	options.Signer = auth.NewSigner(tokenSecret, server.TokenClock.Now)
+	options.Signer = auth.NewSigner(TokenSecret, server.TokenClock.Now)
 	server.Service = service.New(options)
 
 	router, err := httpapi.NewRouter(httpapi.Options{

@@ -25,14 +25,14 @@ type Signer struct {
 // Claims is the content of a valid token.
 type Claims struct {
 	UserID       uuid.UUID
-	TokenVersion int
+	TokenVersion int64
 	IsRenewalDue bool
 }
 
 // The token is sent with every request over metered data, so it carries three short claims.
 type tokenClaims struct {
 	jwt.RegisteredClaims
-	Version int `json:"v"`
+	Version int64 `json:"v"`
 }
 
 // NewSigner returns a Signer whose tokens expire by the clock now.
@@ -41,7 +41,7 @@ func NewSigner(secret string, now func() time.Time) *Signer {
 }
 
 // SignToken returns a bearer token that is valid for 90 days.
-func (s *Signer) SignToken(userID uuid.UUID, tokenVersion int) (string, error) {
+func (s *Signer) SignToken(userID uuid.UUID, tokenVersion int64) (string, error) {
 	claims := tokenClaims{Version: tokenVersion}
 	claims.Subject = userID.String()
 	claims.ExpiresAt = jwt.NewNumericDate(s.now().Add(tokenLifetime))

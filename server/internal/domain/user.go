@@ -52,7 +52,7 @@ type User struct {
 	Phone         string
 	Role          Role
 	PasswordHash  string
-	TokenVersion  int
+	TokenVersion  int64
 	DeactivatedAt *time.Time
 	LastSyncAt    *time.Time
 	CreatedAt     time.Time
@@ -73,6 +73,12 @@ func (u User) RequireActive() error {
 		return NewError(CodeUserDeactivated, "the user is deactivated")
 	}
 	return nil
+}
+
+// RevokeTokens raises TokenVersion to at least the Unix time. A plain increment after a database restore
+// would return to a version that a phone already holds.
+func (u *User) RevokeTokens(now time.Time) {
+	u.TokenVersion = max(u.TokenVersion+1, now.Unix())
 }
 
 // Actor returns the user as the author of a request.

@@ -89,7 +89,7 @@ func (s *Service) replacePassword(ctx context.Context, actor domain.Actor, passw
 			return err
 		}
 		user.PasswordHash = passwordHash
-		user.TokenVersion++
+		user.RevokeTokens(s.now())
 		return tx.DeleteResetCodes(user.ID)
 	})
 	if err != nil {

@@ -64,7 +64,7 @@ func (s *Service) SetUserRole(ctx context.Context, actor domain.Actor, userID uu
 // SignOutUser revokes the user's tokens. Their phones delete the firm's data at their next request.
 func (s *Service) SignOutUser(ctx context.Context, actor domain.Actor, userID uuid.UUID) error {
 	_, err := s.editUser(ctx, actor, userID, func(tx *postgres.Tx, user *domain.User) error {
-		user.TokenVersion++
+		user.RevokeTokens(s.now())
 		return s.auditUser(tx, actor, domain.AuditUserSignedOut, *user, nil)
 	})
 	return err

@@ -1,0 +1,82 @@
+package apitest_test
+
+import (
+	"bytes"
+	"io"
+	"net/http"
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"kakra/server/internal/apitest"
+)
+
+func buildOversizedBody() []byte {
+	return []byte(`{"email": "` + strings.Repeat("a", 1<<20) + `"}`)
+}
+
+func TestRequestBody_RefusesDeclaredLengthOverLimit(t *testing.T) {
+	t.Parallel()
+	client := apitest.NewServer(t).NewClient()
+
+	response := client.Send(http.MethodPost, "/auth/login", "application/json", buildOversizedBody())
+
+	response.RequireError(http.StatusRequestEntityTooLarge, "too_large")
+}
+
+func TestRequestBody_RefusesChunkedBodyOverLimit(t *testing.T) {
+	t.Parallel()
+	client := apitest.NewServer(t).NewClient()
+	bodyOfUnknownLength := io.MultiReader(bytes.NewReader(buildOversizedBody()))
+
+	response, err := client.TrySend(http.MethodPost, "/auth/login", "application/json", bodyOfUnknownLength)
+
+	require.NoError(t, err)
+	response.RequireError(http.StatusRequestEntityTooLarge, "too_large")
+}
+
+func TestRequestBody_RefusesMalformedJSON(t *testing.T) {
+	t.Parallel()
+	client := apitest.NewServer(t).NewClient()
+
+	for _, body := range []string{"", "{", "[]", "null", `"text"`} {
+		client.Send(http.MethodPost, "/auth/login", "application/json", []byte(body)).RequireError(http.StatusBadRequest, "validation_failed")
+	}
+}
+
+func TestRouter_RefusesMalformedID(t *testing.T) {
+	t.Parallel()
+	admin := apitest.NewServer(t).CreateFirm().Admin
+
+	admin.Delete("/invites/7").RequireError(http.StatusBadRequest, "validation_failed")
+}
+
+func TestRouter_AnswersUnknownPathWithNotFound(t *testing.T) {
+	t.Parallel()
+
+	apitest.NewServer(t).NewClient().Get("/unknown").RequireError(http.StatusNotFound, "not_found")
+}
+
+func TestRouter_CompressesOnlyLargeResponses(t *testing.T) {
+	t.Parallel()
+	admin := apitest.NewServer(t).CreateFirm().Admin
+	for range 5 {
+		createInvite(admin)
+	}
+
+	assert.False(t, admin.Get("/healthz").WasCompressed)
+	assert.True(t, admin.Get("/invites").WasCompressed)
+}
+
+func TestMetrics_AreServedOnlyOnTheirOwnPort(t *testing.T) {
+	t.Parallel()
+	instance := apitest.NewDeployment(t).StartInstance()
+	instance.NewClient().Get("/readyz").RequireStatus(http.StatusOK)
+
+	actual := apitest.Connect(t, instance.MetricsURL).NewClient().Get("/metrics")
+
+	assert.Contains(t, string(actual.Body), `kakra_http_request_duration_seconds_count{route="GET /readyz",status="200"} 1`)
+	instance.NewClient().Get("/metrics").RequireStatus(http.StatusNotFound)
+}

@@ -1,0 +1,119 @@
+package apitest_test
+
+import (
+	"net/http"
+	"slices"
+	"sync"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+
+	"kakra/server/internal/apitest"
+)
+
+const (
+	targetAttemptLimit  = 15
+	addressAttemptLimit = 100
+)
+
+// countUntilRateLimited returns the number of attempts that were answered before the first 429.
+func countUntilRateLimited(attempt func() *apitest.Response) int {
+	attemptCount := 0
+	for attemptCount <= addressAttemptLimit && attempt().Status != http.StatusTooManyRequests {
+		attemptCount++
+	}
+	return attemptCount
+}
+
+func exhaustLoginAttempts(client *apitest.Client, email string) {
+	countUntilRateLimited(func() *apitest.Response { return attemptLogin(client, email, "wrong password") })
+}
+
+func TestRateLimit_StopsGuessesAtOneTarget(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	admin, unknownEmail, guesser := server.CreateFirm().Admin, apitest.GenerateEmail(), server.NewClient()
+	attempts := map[string]func() *apitest.Response{
+		"sign-in":                    func() *apitest.Response { return attemptLogin(server.NewClient(), admin.Email, "wrong") },
+		"sign-in to unknown account": func() *apitest.Response { return attemptLogin(server.NewClient(), unknownEmail, "wrong") },
+		"reset request":              func() *apitest.Response { return requestReset(server.NewClient(), admin.Email) },
+		"reset code":                 func() *apitest.Response { return confirmReset(server.NewClient(), admin.Email, "AAAAAAAA") },
+		"current password":           func() *apitest.Response { return changePassword(admin, "wrong") },
+		"invite code":                func() *apitest.Response { return acceptInvite(guesser, "AAAAAAAA") },
+	}
+	for name, attempt := range attempts {
+		assert.Equal(t, targetAttemptLimit, countUntilRateLimited(attempt), name)
+	}
+}
+
+func TestRateLimit_StopsOneAddressAcrossAccounts(t *testing.T) {
+	t.Parallel()
+	client := apitest.NewServer(t).NewClient()
+
+	actual := countUntilRateLimited(func() *apitest.Response { return attemptLogin(client, apitest.GenerateEmail(), "wrong") })
+
+	assert.Equal(t, addressAttemptLimit, actual)
+}
+
+func TestRateLimit_RefusesCorrectPasswordUntilWindowEnds(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	admin := server.CreateFirm().Admin
+	exhaustLoginAttempts(admin, admin.Email)
+
+	attemptLogin(admin, admin.Email, apitest.Password).RequireError(http.StatusTooManyRequests, "rate_limited")
+	server.Clock.Advance(15 * time.Minute)
+	attemptLogin(admin, admin.Email, apitest.Password).RequireStatus(http.StatusOK)
+}
+
+func TestRateLimit_SparesColleagueAtTheSameAddress(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	firm, office := server.CreateFirm(), server.NewClient()
+	worker := firm.AddWorker("Kofi Mensah")
+
+	for range addressAttemptLimit {
+		attemptLogin(office, worker.Email, "wrong password")
+	}
+
+	attemptLogin(office, firm.Admin.Email, apitest.Password).RequireStatus(http.StatusOK)
+}
+
+func TestRateLimit_DoesNotCountSuccesses(t *testing.T) {
+	t.Parallel()
+	admin := apitest.NewServer(t).CreateFirm().Admin
+
+	for range targetAttemptLimit + 1 {
+		attemptLogin(admin, admin.Email, apitest.Password).RequireStatus(http.StatusOK)
+	}
+}
+
+func TestRateLimit_HoldsForConcurrentAttemptsOnTwoInstances(t *testing.T) {
+	t.Parallel()
+	deployment := apitest.NewDeployment(t)
+	instances := []*apitest.Instance{deployment.StartInstance(), deployment.StartInstance()}
+	expected := slices.Repeat([]int{http.StatusUnauthorized, http.StatusTooManyRequests}, targetAttemptLimit)
+
+	actual := make([]int, len(expected))
+	var group sync.WaitGroup
+	for index := range actual {
+		group.Go(func() {
+			actual[index] = attemptLogin(instances[index%2].NewClient(), "ama@example.com", "wrong").Status
+		})
+	}
+	group.Wait()
+
+	assert.ElementsMatch(t, expected, actual)
+}
+
+func TestRateLimit_IgnoresForwardedAddressFromUntrustedPeer(t *testing.T) {
+	t.Parallel()
+	deployment := apitest.NewDeployment(t)
+	deployment.Config.TrustedProxies = nil
+	instance := deployment.StartInstance()
+
+	actual := countUntilRateLimited(func() *apitest.Response { return acceptInvite(instance.NewClient(), "AAAAAAAA") })
+
+	assert.Equal(t, targetAttemptLimit, actual)
+}
