@@ -22,7 +22,7 @@ const (
 // Sales take these in turn. The length shares no factor with the cycle of agents.
 var habits = []habit{
 	habitPunctual, habitLate, habitPunctual, habitRecovering, habitLate, habitPunctual, habitDefaulting, habitPunctual,
-	habitLate, habitPunctual, habitLate,
+	habitLate,
 }
 
 type plannedPayment struct {

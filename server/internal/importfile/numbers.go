@@ -46,6 +46,8 @@ func parseHundredths(text string, example string) (int64, error) {
 	switch {
 	case extraDecimalsPattern.MatchString(text):
 		return 0, valueError("has more than 2 digits after the point. Write it like " + example + ".")
+	case shortenedNumberPattern.MatchString(text):
+		return 0, errShortenedNumber
 	case strings.HasPrefix(text, "-"):
 		return 0, valueError("is below zero. Write it like " + example + ".")
 	default:

@@ -83,7 +83,7 @@ func parseRows(header header, options Options) (File, error) {
 			return File{}, err
 		}
 		parser := rowParser{header: header, source: source}
-		if source.Number <= header.row.Number || parser.isSummaryOrHeader() {
+		if source.Number <= header.row.Number || parser.isIgnored() {
 			continue
 		}
 		if rowCount++; rowCount > MaxRowCount {

@@ -87,6 +87,7 @@ func TestParse_SavedFormsEqualCleanFile(t *testing.T) {
 		"separator hint":          "sep=,\n" + clean,
 		"export details":          "Exported,today\nPhone,0320000140\n\n" + clean,
 		"totals row":              clean + "Total,,,,,16350.00,3100.00,,,,,,4850.00\n",
+		"note in an extra column": strings.TrimSpace(header) + ",Notes\n" + rows + ",,,,,,,,,,,,,Checked by Ama\n",
 		"repeated header":         header + "\n" + header + "\n" + rows,
 		"units in the header":     strings.Replace(clean, "Cash price,Deposit", "CASH PRICE (GH₵),Deposit GHS", 1),
 	} {
@@ -111,6 +112,7 @@ func TestParse_ReportsProblemByRowAndColumn(t *testing.T) {
 		{"future sale", "10/09/2026", "10/09/2027", "Sale date", "in the future"},
 		{"due before the sale", "10/10/2026", "10/08/2026", "First due date", "before the sale"},
 		{"paid above the instalments", ",300", ",1400", "Paid so far", "Leave the deposit out"},
+		{"heading between rows", testRow, "TAFO BRANCH", "", "remove it if it is a heading"},
 		{"unquoted thousands comma", ",300", ",1,100.00", "", "more values than there are columns"},
 	} {
 		t.Run(testCase.name, func(t *testing.T) {

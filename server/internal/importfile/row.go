@@ -46,20 +46,39 @@ type rowParser struct {
 	problems []Problem
 }
 
-// isSummaryOrHeader recognises a row of totals, and the header repeated for a new page.
-func (p *rowParser) isSummaryOrHeader() bool {
+// isIgnored recognises a row of totals, the header repeated for a new page, and a row with values in other columns only.
+func (p *rowParser) isIgnored() bool {
 	hasSummaryLabel := func(cell string) bool { return summaryLabelPattern.MatchString(cleanText(cell)) }
 	if p.getText(columnFrequency) == "" && slices.ContainsFunc(p.source.Cells, hasSummaryLabel) {
 		return true
 	}
-	return slices.Equal(p.source.Cells, p.header.row.Cells)
+	return slices.Equal(p.source.Cells, p.header.row.Cells) || p.joinKnownCells() == ""
+}
+
+func (p *rowParser) joinKnownCells() string {
+	texts := make([]string, len(columnDefinitions))
+	for index, definition := range columnDefinitions {
+		texts[index] = p.getText(definition.column)
+	}
+	return cleanText(strings.Join(texts, " "))
+}
+
+// describeShapeProblem returns why the row as a whole cannot be an agreement, or empty text.
+func (p *rowParser) describeShapeProblem() string {
+	// An unquoted separator, as in 4,320.00, moves every later value into the wrong column.
+	cellsPastHeader := p.source.Cells[min(len(p.header.row.Cells), len(p.source.Cells)):]
+	if p.header.sheet.IsCSV && cleanText(strings.Join(cellsPastHeader, "")) != "" {
+		return "This row has more values than there are columns. Put quotation marks around a value that has a comma in it."
+	}
+	if text := p.joinKnownCells(); !strings.ContainsAny(text, "0123456789") {
+		return quote(text) + " has no phone number, amounts or dates. Complete this row, or remove it if it is a heading or a note."
+	}
+	return ""
 }
 
 func (p *rowParser) parse(options Options) Row {
-	// An unquoted separator, as in 4,320.00, moves every later value into the wrong column.
-	if p.header.sheet.IsCSV && cleanText(strings.Join(p.listCellsPastHeader(), "")) != "" {
-		p.problems = append(p.problems, Problem{Row: p.source.Number, Code: CodeInvalidValue,
-			Message: "This row has more values than there are columns. Put quotation marks around a value that has a comma in it."})
+	if message := p.describeShapeProblem(); message != "" {
+		p.problems = []Problem{{Row: p.source.Number, Code: CodeInvalidValue, Message: message}}
 		return Row{}
 	}
 	parseSheetDate := func(text string) (domain.Date, error) { return parseDate(text, p.header.sheet.Uses1904Dates) }
@@ -111,8 +130,4 @@ func (p *rowParser) checkAmounts(row Row) {
 		p.reject(columnPaid, fmt.Sprintf("%s is more than the instalments add up to, %s. Leave the deposit out of this amount.",
 			domain.FormatMoney(row.PaidPesewas), domain.FormatMoney(schedule.FinancedPesewas)))
 	}
-}
-
-func (p *rowParser) listCellsPastHeader() []string {
-	return p.source.Cells[min(len(p.header.row.Cells), len(p.source.Cells)):]
 }

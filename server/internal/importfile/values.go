@@ -13,7 +13,7 @@ import (
 // Excel writes a long number to CSV as it displays it, such as 2.33E+11, which drops digits.
 var shortenedNumberPattern = regexp.MustCompile(`^\d[.,]\d+E\+\d+$`)
 
-const errShortenedNumber = valueError("has lost digits in Excel. Format the column as text and type it again.")
+const errShortenedNumber = valueError("is in scientific notation and may have lost digits. Format the column as text and type it again.")
 
 func parsePhone(text string) (string, error) {
 	if shortenedNumberPattern.MatchString(text) {

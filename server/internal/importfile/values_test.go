@@ -29,7 +29,7 @@ func TestParseAmount_NamesCauseOfRefusal(t *testing.T) {
 	for text, expected := range map[string]string{
 		"1.200": "more than 2 digits after the point", "-50": "below zero", "10000000.01": "largest amount",
 		"$200": "not a number", "about 200": "not a number", "1,2,3": "not a number", "0,125": "not a number",
-		"NaN": "not a number", "GHS": "not a number", "99999999999999999999": "not a number",
+		"1.2E+03": "scientific notation", "NaN": "not a number", "GHS": "not a number", "99999999999999999999": "not a number",
 	} {
 		t.Run(text, func(t *testing.T) {
 			_, err := parseAmount(text)
