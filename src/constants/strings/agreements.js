@@ -80,6 +80,7 @@ export const cancelStrings = {
   courtOrderRequired: 'Enter the court order’s reference.',
   depositRemoved: amount =>
     `The deposit of ${amount} comes off the seller’s cash.`,
+  confirm: 'Yes, cancel it',
   keep: 'Keep agreement',
   done: 'Agreement cancelled',
 };

@@ -82,7 +82,7 @@ export const receiptStrings = {
     title: 'Void this payment?',
     message: (amount, name) =>
       `${amount} goes back on ${name}’s balance. The payment stays in the history, marked as voided.`,
-    confirm: 'Void payment',
+    confirm: 'Yes, void it',
     cancel: 'Keep payment',
     done: 'The payment is voided',
   },

@@ -46,7 +46,7 @@ export function CancelSheet({agreement, customer, isOpen, onClose}) {
         agreement.productName,
         formatMoney(getBalance(agreement)),
       )}
-      confirmLabel={strings.action}
+      confirmLabel={strings.confirm}
       cancelLabel={strings.keep}
       isDestructive
       isLoading={form.isSaving}

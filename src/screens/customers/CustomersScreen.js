@@ -1,6 +1,6 @@
 import {useCallback, useState} from 'react';
 import {
-  Chip,
+  ChipGroup,
   EmptyState,
   IconButton,
   icons,
@@ -13,7 +13,10 @@ import {routes} from '../../constants/routes';
 import {customerStrings as strings} from '../../constants/strings/customers';
 import {tw} from '../../constants/theme';
 import {SyncBanner} from '../shared';
+import {createOptions} from '../shared/options';
 import {CustomerList} from './CustomerList';
+
+const FILTERS = createOptions(strings.filters);
 
 export function CustomersScreen({navigation}) {
   const [query, setQuery] = useState('');
@@ -52,15 +55,13 @@ export function CustomersScreen({navigation}) {
             label={strings.searchLabel}
             placeholder={strings.searchPlaceholder}
           />
-          <Row gap={1.5}>
-            {Object.entries(strings.filters).map(([value, label]) => (
-              <Chip
-                key={value}
-                label={label}
-                isSelected={value === filter}
-                onPress={() => setFilter(value)}
-              />
-            ))}
+          <Row gap={0}>
+            <ChipGroup
+              options={FILTERS}
+              value={filter}
+              onChange={setFilter}
+              style={tw`mr-0 shrink-0`}
+            />
             <Text variant="caption" align="right" style={tw`flex-1`}>
               {strings.balanceHeading}
             </Text>
