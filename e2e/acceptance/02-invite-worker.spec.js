@@ -1,6 +1,9 @@
 import {createEmail, expect, test} from '../support';
 
-test('an invited worker lands on Worker Home and is listed as active', async ({admin, openDevice}) => {
+test('an invited worker lands on Worker Home and is listed as active', async ({
+  admin,
+  openDevice,
+}) => {
   const office = await openDevice(admin);
   await office.getTab('Workers').click();
   await office.getButton(/^Invite$/).click();

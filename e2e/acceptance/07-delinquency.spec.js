@@ -1,10 +1,20 @@
 import {addDaysToDate} from '../../src/domain/dates';
 import {expect, getToday, test} from '../support';
 
-test('an instalment 8 days late is delinquent and counts in the rate, and one 7 days late is not', async ({admin, worker, product, openDevice}) => {
-  for (const [fullName, daysLate] of [['Yaw Boateng', 8], ['Efua Sarpong', 7]]) {
+test('an instalment 8 days late is delinquent and counts in the rate, and one 7 days late is not', async ({
+  admin,
+  worker,
+  product,
+  openDevice,
+}) => {
+  for (const [fullName, daysLate] of [
+    ['Yaw Boateng', 8],
+    ['Efua Sarpong', 7],
+  ]) {
     const customer = await worker.createCustomer({fullName});
-    await worker.createSale(customer, product, {firstDueDate: addDaysToDate(getToday(), -daysLate)});
+    await worker.createSale(customer, product, {
+      firstDueDate: addDaysToDate(getToday(), -daysLate),
+    });
   }
 
   const office = await openDevice(admin);
@@ -17,5 +27,7 @@ test('an instalment 8 days late is delinquent and counts in the rate, and one 7 
   await expect(office.getButton('Efua Sarpong')).toBeHidden();
   await office.getButton('Yaw Boateng').click();
   await expect(office.getText('Delinquent', {exact: true})).toBeVisible();
-  await expect(office.getText('Nasco fridge 200 L', {exact: true})).toBeVisible();
+  await expect(
+    office.getText('Nasco fridge 200 L', {exact: true}),
+  ).toBeVisible();
 });

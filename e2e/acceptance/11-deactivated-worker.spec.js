@@ -1,7 +1,11 @@
 import {openWorker, pressInSheet} from '../office/navigation';
 import {expect, test} from '../support';
 
-test('a deactivated worker is signed out at the next sync', async ({admin, worker, openDevice}) => {
+test('a deactivated worker is signed out at the next sync', async ({
+  admin,
+  worker,
+  openDevice,
+}) => {
   const phone = await openDevice(worker);
   const office = await openDevice(admin);
   await phone.goOffline();
@@ -13,5 +17,7 @@ test('a deactivated worker is signed out at the next sync', async ({admin, worke
   await phone.goOnline();
 
   await expect(phone.getButton(/^Sign in$/)).toBeVisible();
-  await expect(phone.getText('Your account has been deactivated')).toBeVisible();
+  await expect(
+    phone.getText('Your account has been deactivated'),
+  ).toBeVisible();
 });

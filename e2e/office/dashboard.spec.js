@@ -2,7 +2,12 @@ import {addDaysToDate} from '../../src/domain/dates';
 import {expect, getToday, test} from '../support';
 import {chooseOption, openFromMenu} from './navigation';
 
-test('the agent filter limits the cards and the list behind them', async ({admin, worker, sale, openDevice}) => {
+test('the agent filter limits the cards and the list behind them', async ({
+  admin,
+  worker,
+  sale,
+  openDevice,
+}) => {
   await worker.createPayment(sale, {amountPesewas: 30_000});
   await admin.createPayment(sale, {amountPesewas: 5000});
   const office = await openDevice(admin);
@@ -12,24 +17,39 @@ test('the agent filter limits the cards and the list behind them', async ({admin
 
   await expect(office.getButton('Collected today')).toContainText('GHS 300.00');
   await office.getButton('Collected today').click();
-  await expect(office.getButton('Akosua Boateng')).toHaveText(/Kofi Mensah.*300\.00/);
+  await expect(office.getButton('Akosua Boateng')).toHaveText(
+    /Kofi Mensah.*300\.00/,
+  );
 });
 
-test('chosen dates change the period figure and not the cards', async ({admin, worker, sale, openDevice}) => {
+test('chosen dates change the period figure and not the cards', async ({
+  admin,
+  worker,
+  sale,
+  openDevice,
+}) => {
   await worker.createPayment(sale);
   const office = await openDevice(admin);
   const periodRow = office.getButton('Collected in this period');
   await expect(periodRow).toContainText('GHS 300.00');
 
   await chooseOption(office, 'Date range', 'Choose dates');
-  await office.pickDate(office.getButton(/^To\b/), addDaysToDate(getToday(), -1));
+  await office.pickDate(
+    office.getButton(/^To\b/),
+    addDaysToDate(getToday(), -1),
+  );
   await office.getButton('Show these dates').click();
 
   await expect(periodRow).toContainText('GHS 0.00');
   await expect(office.getButton('Collected today')).toContainText('GHS 300.00');
 });
 
-test('tapping the bar of a week shows its exact amount', async ({admin, worker, sale, openDevice}) => {
+test('tapping the bar of a week shows its exact amount', async ({
+  admin,
+  worker,
+  sale,
+  openDevice,
+}) => {
   await worker.createPayment(sale, {amountPesewas: 30_050});
   const office = await openDevice(admin);
   const chart = office.page.getByRole('img', {name: 'Collections per week'});
@@ -37,10 +57,17 @@ test('tapping the bar of a week shows its exact amount', async ({admin, worker, 
 
   await chart.click({position: {x: width - 24, y: height / 2}});
 
-  await expect(office.getText('Week of').locator('..')).toContainText('GHS 300.50');
+  await expect(office.getText('Week of').locator('..')).toContainText(
+    'GHS 300.50',
+  );
 });
 
-test('reopened offline, Admin Home shows the last figures and their time', async ({admin, worker, sale, openDevice}) => {
+test('reopened offline, Admin Home shows the last figures and their time', async ({
+  admin,
+  worker,
+  sale,
+  openDevice,
+}) => {
   await worker.createPayment(sale);
   const office = await openDevice(admin);
   await expect(office.getButton('Collected today')).toContainText('GHS 300.00');
@@ -50,11 +77,18 @@ test('reopened offline, Admin Home shows the last figures and their time', async
   await office.goOffline();
   await office.reopenApp();
 
-  await expect(office.getText(/These figures are from today, \d\d:\d\d/)).toBeVisible();
+  await expect(
+    office.getText(/These figures are from today, \d\d:\d\d/),
+  ).toBeVisible();
   await expect(office.getButton('Collected today')).toContainText('GHS 300.00');
 });
 
-test('a payment appears in the open feed, and opens its agreement', async ({admin, worker, sale, openDevice}) => {
+test('a payment appears in the open feed, and opens its agreement', async ({
+  admin,
+  worker,
+  sale,
+  openDevice,
+}) => {
   const office = await openDevice(admin);
   await office.getTab('Activity').click();
   await expect(office.getButton('Sale · Kofi Mensah')).toBeVisible();
@@ -62,12 +96,22 @@ test('a payment appears in the open feed, and opens its agreement', async ({admi
   await worker.createPayment(sale);
   await office.getButton('Cash · Kofi Mensah').click();
 
-  await expect(office.page.getByRole('heading', {name: 'Agreement'})).toBeVisible();
+  await expect(
+    office.page.getByRole('heading', {name: 'Agreement'}),
+  ).toBeVisible();
   await expect(office.getText('GHS 900.00').first()).toBeVisible();
 });
 
-test('shorter grace days make a late agreement delinquent', async ({admin, worker, customer, product, openDevice}) => {
-  await worker.createSale(customer, product, {firstDueDate: addDaysToDate(getToday(), -3)});
+test('shorter grace days make a late agreement delinquent', async ({
+  admin,
+  worker,
+  customer,
+  product,
+  openDevice,
+}) => {
+  await worker.createSale(customer, product, {
+    firstDueDate: addDaysToDate(getToday(), -3),
+  });
   const office = await openDevice(admin);
   await expect(office.getButton('Delinquency rate')).toContainText('0 of 1');
 

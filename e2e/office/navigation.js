@@ -12,7 +12,10 @@ export async function openWorker(device, name) {
 
 /** Presses a button of the open sheet, which may share its name with the button that opened it. */
 export async function pressInSheet(device, name) {
-  await device.page.getByRole('dialog').getByRole('button', {name, exact: true}).click();
+  await device.page
+    .getByRole('dialog')
+    .getByRole('button', {name, exact: true})
+    .click();
 }
 
 export async function chooseOption(device, controlName, optionName) {

@@ -8,10 +8,20 @@ async function openReport(office, name) {
   await office.page.getByRole('tab', {name}).click();
 }
 
-test('an ageing band opens its agreements', async ({admin, worker, product, openDevice}) => {
-  for (const [fullName, daysLate] of [['Yaw Boateng', 20], ['Efua Sarpong', 3]]) {
+test('an ageing band opens its agreements', async ({
+  admin,
+  worker,
+  product,
+  openDevice,
+}) => {
+  for (const [fullName, daysLate] of [
+    ['Yaw Boateng', 20],
+    ['Efua Sarpong', 3],
+  ]) {
     const customer = await worker.createCustomer({fullName});
-    await worker.createSale(customer, product, {firstDueDate: addDaysToDate(getToday(), -daysLate)});
+    await worker.createSale(customer, product, {
+      firstDueDate: addDaysToDate(getToday(), -daysLate),
+    });
   }
   const office = await openDevice(admin);
   await openReport(office, 'Arrears');
@@ -24,28 +34,46 @@ test('an ageing band opens its agreements', async ({admin, worker, product, open
   await expect(office.getButton('Efua Sarpong')).toBeHidden();
 });
 
-test('the month summary separates cash from mobile money', async ({admin, worker, sale, openDevice}) => {
+test('the month summary separates cash from mobile money', async ({
+  admin,
+  worker,
+  sale,
+  openDevice,
+}) => {
   await worker.createPayment(sale, {amountPesewas: 30_000});
   await worker.createPayment(sale, {amountPesewas: 12_500, method: 'momo'});
   const office = await openDevice(admin);
 
   await openReport(office, 'Month');
 
-  const agentCard = office.page.getByRole('heading', {name: 'Kofi Mensah'}).locator('../..');
-  await expect(agentCard).toHaveText(/GHS 425\.00Cash300\.00Mobile money125\.00/);
+  const agentCard = office.page
+    .getByRole('heading', {name: 'Kofi Mensah'})
+    .locator('../..');
+  await expect(agentCard).toHaveText(
+    /GHS 425\.00Cash300\.00Mobile money125\.00/,
+  );
 });
 
-test('payments export as CSV through the share sheet', async ({admin, worker, sale, openDevice}) => {
+test('payments export as CSV through the share sheet', async ({
+  admin,
+  worker,
+  sale,
+  openDevice,
+}) => {
   const payment = await worker.createPayment(sale);
   const office = await openDevice(admin);
   await openReport(office, 'Export');
   await office.getButton('Payments').click();
   await office.page.getByRole('radio', {name: 'CSV'}).click();
 
-  const {fileName, path} = await office.receiveSharedFile(office.getButton(/^Export$/));
+  const {fileName, path} = await office.receiveSharedFile(
+    office.getButton(/^Export$/),
+  );
 
   expect(fileName).toMatch(/^payments-.*\.csv$/);
-  expect(await readFile(path, 'utf8')).toContain(`${payment.receiptNo},Akosua Boateng`);
+  expect(await readFile(path, 'utf8')).toContain(
+    `${payment.receiptNo},Akosua Boateng`,
+  );
 });
 
 test('the month summary exports as a workbook', async ({admin, openDevice}) => {
@@ -53,7 +81,9 @@ test('the month summary exports as a workbook', async ({admin, openDevice}) => {
   await openReport(office, 'Month');
   await office.getButton('Export this month').click();
 
-  const {fileName, path} = await office.receiveSharedFile(office.getButton(/^Export$/));
+  const {fileName, path} = await office.receiveSharedFile(
+    office.getButton(/^Export$/),
+  );
 
   expect(fileName).toBe(`month-summary-${getToday().slice(0, 7)}.xlsx`);
   expect(await readFile(path, 'latin1')).toContain('xl/workbook.xml');

@@ -5,7 +5,14 @@ async function getCollectorId(admin, sale) {
   return (await admin.sendRequest('GET', `/agreements/${sale.id}`)).collectorId;
 }
 
-test('selected agreements move to another collector', async ({admin, worker, customer, product, sale, openDevice}) => {
+test('selected agreements move to another collector', async ({
+  admin,
+  worker,
+  customer,
+  product,
+  sale,
+  openDevice,
+}) => {
   const otherSale = await worker.createSale(customer, product);
   const collector = await admin.createWorker({name: 'Esi Owusu'});
   const office = await openDevice(admin);
@@ -22,21 +29,33 @@ test('selected agreements move to another collector', async ({admin, worker, cus
   expect(await getCollectorId(admin, otherSale)).toBe(collector.id);
 });
 
-test('deactivating a worker can reassign their open agreements', async ({admin, sale, openDevice}) => {
+test('deactivating a worker can reassign their open agreements', async ({
+  admin,
+  sale,
+  openDevice,
+}) => {
   const collector = await admin.createWorker({name: 'Esi Owusu'});
   const office = await openDevice(admin);
   await openWorker(office, 'Kofi Mensah');
 
   await office.getButton('Deactivate').click();
-  await office.getField('Who takes over 1 open agreement?').selectOption({label: 'Esi Owusu'});
+  await office
+    .getField('Who takes over 1 open agreement?')
+    .selectOption({label: 'Esi Owusu'});
   await pressInSheet(office, 'Deactivate');
 
   await expect(office.getText('Worker deactivated')).toBeVisible();
   expect(await getCollectorId(admin, sale)).toBe(collector.id);
 });
 
-test('a reactivated worker can sign in again', async ({admin, worker, openDevice}) => {
-  await admin.sendRequest('PUT', `/workers/${worker.id}/status`, {status: 'deactivated'});
+test('a reactivated worker can sign in again', async ({
+  admin,
+  worker,
+  openDevice,
+}) => {
+  await admin.sendRequest('PUT', `/workers/${worker.id}/status`, {
+    status: 'deactivated',
+  });
   const office = await openDevice(admin);
   await openWorker(office, 'Kofi Mensah');
 
@@ -48,7 +67,12 @@ test('a reactivated worker can sign in again', async ({admin, worker, openDevice
   expect((await Account.signIn({email, password})).id).toBe(worker.id);
 });
 
-test('a lost phone is signed out, and shows no customers when reopened offline', async ({admin, worker, customer, openDevice}) => {
+test('a lost phone is signed out, and shows no customers when reopened offline', async ({
+  admin,
+  worker,
+  customer,
+  openDevice,
+}) => {
   const phone = await openDevice(worker);
   await phone.getTab('Customers').click();
   await expect(phone.getText(customer.fullName)).toBeVisible();
@@ -65,7 +89,11 @@ test('a lost phone is signed out, and shows no customers when reopened offline',
   await expect(phone.getText(customer.fullName)).toBeHidden();
 });
 
-test('an issued reset code sets a new password', async ({admin, worker, openDevice}) => {
+test('an issued reset code sets a new password', async ({
+  admin,
+  worker,
+  openDevice,
+}) => {
   const office = await openDevice(admin);
   await openWorker(office, 'Kofi Mensah');
 
@@ -90,5 +118,7 @@ test('a revoked invite cannot be accepted', async ({admin, openDevice}) => {
   await expect(office.getText('Invite revoked')).toBeVisible();
   await expect(office.getButton(email)).toBeHidden();
   const body = {code, name: 'Yaw Boateng', password: 'little by little'};
-  await expect(admin.sendRequest('POST', '/auth/accept-invite', body)).rejects.toThrow('410');
+  await expect(
+    admin.sendRequest('POST', '/auth/accept-invite', body),
+  ).rejects.toThrow('410');
 });

@@ -26,7 +26,9 @@ test.each([
   ['late61', [90, 61]],
   ['late91', [91]],
 ])('%s keeps the agreements with daysLate %j', (filter, expected) => {
-  const agreements = [0, 1, 7, 8, 30, 31, 60, 61, 90, 91].map(daysLate => createAgreement(daysLate));
+  const agreements = [0, 1, 7, 8, 30, 31, 60, 61, 90, 91].map(daysLate =>
+    createAgreement(daysLate),
+  );
 
   const actual = filterOpenAgreements(agreements, filter, TODAY);
 

@@ -1,8 +1,20 @@
 import {describeAuditChange} from './audit';
 
 test.each([
-  ['cashPricePesewas', '120000', '135050', 'Cash price', 'from GHS 1,200.00 to GHS 1,350.50'],
-  ['defaultMarkupBasisPoints', '2000', '1250', 'Default markup', 'from 20% to 12.5%'],
+  [
+    'cashPricePesewas',
+    '120000',
+    '135050',
+    'Cash price',
+    'from GHS 1,200.00 to GHS 1,350.50',
+  ],
+  [
+    'defaultMarkupBasisPoints',
+    '2000',
+    '1250',
+    'Default markup',
+    'from 20% to 12.5%',
+  ],
   ['graceDays', '7', '0', 'Grace days', 'from 7 to 0'],
   ['role', 'worker', 'admin', 'Role', 'from Worker to Admin'],
   ['outcome', undefined, 'written_off', 'Outcome', 'Written off'],

@@ -25,7 +25,7 @@ export function formatRate(rate, decimalCount = 0) {
 /** @type {(trend: Schemas['DatedRate'][]) => number} Percentage points from the first rate to the last. */
 export function getRateChange(trend) {
   const change = trend.length > 1 ? trend.at(-1).rate - trend[0].rate : 0;
-return Number((change * 100).toFixed(1));
+  return Number((change * 100).toFixed(1));
 }
 
 /** @type {(days: Schemas['DatedAmount'][]) => Schemas['DatedAmount'][]} The running total at each date. */

@@ -21,8 +21,18 @@ test('accumulates daily amounts into running totals', () => {
 describe('sortWorkers', () => {
   const workers = [
     {name: 'Ama', status: 'deactivated', onTimeRate: 1},
-    {name: 'Esi', status: 'active', onTimeRate: null, lastSyncAt: '2027-02-15T08:00:00Z'},
-    {name: 'Kofi', status: 'active', onTimeRate: 0, lastSyncAt: '2027-02-12T08:00:00Z'},
+    {
+      name: 'Esi',
+      status: 'active',
+      onTimeRate: null,
+      lastSyncAt: '2027-02-15T08:00:00Z',
+    },
+    {
+      name: 'Kofi',
+      status: 'active',
+      onTimeRate: 0,
+      lastSyncAt: '2027-02-12T08:00:00Z',
+    },
     {name: 'Musa', status: 'active', onTimeRate: 0.9},
   ];
 

@@ -1,4 +1,9 @@
-import {formatDateRange, formatDayTitle, formatTimeAgo, groupByDay} from './relativeTimes';
+import {
+  formatDateRange,
+  formatDayTitle,
+  formatTimeAgo,
+  groupByDay,
+} from './relativeTimes';
 
 const TODAY = '2027-02-15';
 const NOW = '2027-02-15T09:00:00Z';

@@ -24,5 +24,7 @@ test('explains a rejected payment without the technical message', () => {
 test('says that accepting a rejected payment adds it to the ledger', () => {
   const actual = explainResolution({kind: 'rejected_payment'}, 'accept');
 
-  expect(actual).toBe('The record is added to your books and counts from now on.');
+  expect(actual).toBe(
+    'The record is added to your books and counts from now on.',
+  );
 });

@@ -1,6 +1,6 @@
 import {cancelStrings} from './agreements';
 import {officeStrings} from './office';
-import {paymentStrings} from './payments';
+
 import {reviewStrings} from './review';
 
 export const auditStrings = {
@@ -30,20 +30,21 @@ export const auditStrings = {
   fields: {
     addressText: 'Address',
     createdCount: 'Agreements added',
-    skippedCount: 'Already in Kakra',
+
     defaultMarkupBasisPoints: 'Default markup',
     fullName: 'Name',
     kind: 'Flagged as',
-    lat: 'GPS latitude',
-    lng: 'GPS longitude',
+    location: 'GPS location',
     nationalId: 'National ID',
+    noticeText: 'Notice on agreements',
+    productName: 'Goods',
     receiptNo: 'Receipt',
     resolution: 'Decision',
   },
   values: {
     archived: {true: 'Yes', false: 'No'},
     kind: reviewStrings.kinds,
-    method: paymentStrings.methods,
+
     outcome: cancelStrings.outcomes,
     resolution: {accept: 'Accepted', refunded: 'Refunded', void: 'Voided'},
     role: officeStrings.roles,

@@ -84,5 +84,6 @@ export const reviewStrings = {
   noteRequired: 'Say why, in a few words.',
   confirm: 'Save decision',
   resolved: 'Decision saved',
-  resolvedBy: (outcome, name, moment) => name ? `${outcome} by ${name}, ${moment}` : `${outcome} ${moment}`,
+  resolvedBy: (outcome, name, moment) =>
+    name ? `${outcome} by ${name}, ${moment}` : `${outcome} ${moment}`,
 };

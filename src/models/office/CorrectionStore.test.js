@@ -1,4 +1,9 @@
-import {createTestFirm, createTestSale, recordTestPayment, stopTestDevices} from '../../../dev/testing/testFirm';
+import {
+  createTestFirm,
+  createTestSale,
+  recordTestPayment,
+  stopTestDevices,
+} from '../../../dev/testing/testFirm';
 
 afterEach(stopTestDevices);
 
@@ -10,7 +15,9 @@ test('voidPayment resolves with the balance restored in the local records', asyn
 
   await admin.root.office.corrections.voidPayment(payment.id, 'Entered twice');
 
-  expect(admin.root.agreements.getById(agreement.id).balancePesewas).toBe(120_000);
+  expect(admin.root.agreements.getById(agreement.id).balancePesewas).toBe(
+    120_000,
+  );
 });
 
 test('reassignAgreements sends at most 1,000 ids a request', async () => {
@@ -21,7 +28,10 @@ test('reassignAgreements sends at most 1,000 ids a request', async () => {
   });
   const agreementIds = Array.from({length: 2001}, admin.services.createUuid);
 
-  await admin.root.office.corrections.reassignAgreements(agreementIds, admin.root.session.user.id);
+  await admin.root.office.corrections.reassignAgreements(
+    agreementIds,
+    admin.root.session.user.id,
+  );
 
   expect(batchSizes).toEqual([1000, 1000, 1]);
 });

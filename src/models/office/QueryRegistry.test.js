@@ -5,7 +5,11 @@ const NOW = '2027-02-15T09:00:00.000Z';
 const OFFLINE_ERROR = {code: 'offline'};
 
 function createRegistry(storedValues = new Map()) {
-  const sync = observable({changeCount: 0, isOnline: true, syncNow: async () => {}});
+  const sync = observable({
+    changeCount: 0,
+    isOnline: true,
+    syncNow: async () => {},
+  });
   const registry = new QueryRegistry({
     sync,
     clock: {today: '2027-02-15', getTimestamp: () => NOW},
@@ -36,24 +40,33 @@ describe('a query', () => {
   test('shows the stored response and its time when the request fails', async () => {
     const {registry, storedValues} = createRegistry();
     await registry.getQuery('totals', async () => 'stored').refresh();
-    const query = createRegistry(storedValues).registry.getQuery('totals', () => Promise.reject(OFFLINE_ERROR));
+    const query = createRegistry(storedValues).registry.getQuery('totals', () =>
+      Promise.reject(OFFLINE_ERROR),
+    );
 
     await query.refresh();
 
-    expect(query).toMatchObject({data: 'stored', fetchedAt: NOW, error: OFFLINE_ERROR});
+    expect(query).toMatchObject({
+      data: 'stored',
+      fetchedAt: NOW,
+      error: OFFLINE_ERROR,
+    });
   });
 
   test('does not store a filtered response', async () => {
     const {registry, storedValues} = createRegistry();
 
-    await registry.getQuery('totals', async () => 'filtered', {agent: 'a'}).refresh();
+    await registry
+      .getQuery('totals', async () => 'filtered', {agent: 'a'})
+      .refresh();
 
     expect(storedValues.size).toBe(0);
   });
 
   test('keeps a response that could not be stored', async () => {
     const {registry} = createRegistry();
-    registry.context.cache.writeValue = () => Promise.reject({code: 'storage_failed'});
+    registry.context.cache.writeValue = () =>
+      Promise.reject({code: 'storage_failed'});
     const query = registry.getQuery('totals', async () => 'current');
 
     await query.refresh();
@@ -63,7 +76,10 @@ describe('a query', () => {
 
   test('sends one further request for any number of refreshes during a request', async () => {
     const resource = createDelayedResource();
-    const query = createRegistry().registry.getQuery('totals', resource.fetchResource);
+    const query = createRegistry().registry.getQuery(
+      'totals',
+      resource.fetchResource,
+    );
     query.refresh();
     await resource.requested;
 

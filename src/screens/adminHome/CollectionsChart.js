@@ -13,7 +13,9 @@ export function CollectionsChart({weeks, range, today}) {
   const selectedWeek = weeks[selectedIndex];
   const totalPesewas = sumAmounts(weeks);
   const rangeText = formatDateRange(range, today);
-  const [bestWeek] = [...weeks].sort((first, second) => second.amountPesewas - first.amountPesewas);
+  const [bestWeek] = [...weeks].sort(
+    (first, second) => second.amountPesewas - first.amountPesewas,
+  );
 
   return (
     <ChartCard
