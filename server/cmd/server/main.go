@@ -23,6 +23,7 @@ import (
 var commands = map[string]func(ctx context.Context) error{
 	"serve":             runServer,
 	"change-sync-epoch": changeSyncEpoch,
+	"verify":            verifyLedgers,
 }
 
 func main() {
