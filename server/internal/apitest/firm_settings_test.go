@@ -5,9 +5,7 @@ import (
 	"testing"
 	"time"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"kakra/server/api"
 	"kakra/server/internal/apitest"

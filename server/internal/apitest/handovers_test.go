@@ -3,13 +3,9 @@ package apitest_test
 import (
 	"net/http"
 	"testing"
-	"time"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
-	"kakra/server/api"
 	"kakra/server/internal/apitest"
 )
 

@@ -1,16 +1,15 @@
 package apitest_test
 
 import (
+	"encoding/hex"
 	"net/http"
 	"testing"
-	"time"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"kakra/server/api"
 	"kakra/server/internal/apitest"
+	"kakra/server/internal/service"
 )
 
 func TestDatabase_RefusesToRewriteTheTrail(t *testing.T) {

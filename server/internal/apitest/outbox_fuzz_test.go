@@ -1,15 +1,14 @@
 package apitest_test
 
 import (
+	"encoding/json"
 	"net/http"
+	"strings"
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
-	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"kakra/server/api"
 	"kakra/server/internal/apitest"
 )
 

@@ -2,12 +2,15 @@ package apitest_test
 
 import (
 	"net/http"
+	"os"
+	"slices"
+	"strings"
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"go.yaml.in/yaml/v3"
 
 	"kakra/server/api"
 	"kakra/server/internal/apitest"
@@ -21,7 +24,7 @@ func (f *saleFixture) listValidItems(paymentID uuid.UUID, task apitest.Item) map
 		"ProductUpdatePayload":  f.NewUpdate(f.product, apitest.Object{}),
 		"CustomerPayload":       f.NewCustomer().With(position),
 		"CustomerUpdatePayload": f.NewUpdate(f.customer, position),
-		"AgreementPayload":      f.newSale().With(apitest.Object{"depositPesewas": 0}),
+		"AgreementPayload":      f.newExistingAgreement(),
 		"PaymentPayload":        f.newPayment(1000).With(position),
 		"InteractionPayload":    f.NewInteraction(f.customer.RecordID),
 		"TaskPayload":           f.NewTask(f.worker.UserID),

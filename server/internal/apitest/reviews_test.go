@@ -2,8 +2,8 @@ package apitest_test
 
 import (
 	"net/http"
+	"slices"
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"

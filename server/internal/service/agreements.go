@@ -112,22 +112,18 @@ func getAgreements(tx *postgres.Tx, ids []uuid.UUID) ([]domain.Agreement, error)
 }
 
 func (s *Service) auditCollectorChanges(tx *postgres.Tx, actor domain.Actor, agreements []domain.Agreement, collector domain.User) error {
-	var users recordSet[domain.User]
-	var customers recordSet[domain.Customer]
-	for index := range agreements {
-		users.request(agreements[index].CollectorID)
-		customers.request(agreements[index].CustomerID)
-	}
-	if err := users.load(tx.FindUsers); err != nil {
+	userNames, err := getUserNames(tx)
+	if err != nil {
 		return err
 	}
-	if err := customers.load(tx.FindCustomers); err != nil {
+	customers, err := tx.FindCustomers(collectIDs(agreements, func(agreement *domain.Agreement) uuid.UUID { return agreement.CustomerID }))
+	if err != nil {
 		return err
 	}
 	entries := make([]domain.AuditEntry, len(agreements))
 	for index, agreement := range agreements {
-		changes := domain.AuditChanges{{Field: "collector", OldValue: users.records[agreement.CollectorID].Name, NewValue: collector.Name}}
-		customerName := customers.records[agreement.CustomerID].FullName
+		changes := domain.AuditChanges{{Field: "collector", OldValue: userNames[agreement.CollectorID], NewValue: collector.Name}}
+		customerName := customers[agreement.CustomerID].FullName
 		entries[index] = domain.NewAuditEntry(actor, domain.AuditCollectorChanged, agreement.ID, customerName, changes, s.now())
 	}
 	return tx.InsertAuditEntries(entries...)

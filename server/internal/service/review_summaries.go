@@ -71,11 +71,7 @@ func addReviewCustomers(tx *postgres.Tx, summaries []domain.ReviewSummary) error
 }
 
 func addReviewUsers(tx *postgres.Tx, summaries []domain.ReviewSummary) error {
-	users, err := tx.ListUsers()
-	names := make(map[uuid.UUID]string, len(users))
-	for _, user := range users {
-		names[user.ID] = user.Name
-	}
+	names, err := getUserNames(tx)
 	for index := range summaries {
 		summary := &summaries[index]
 		summary.AgentName = names[summary.AgentID]
