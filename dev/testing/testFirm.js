@@ -141,3 +141,36 @@ export function recordTestPayment({root}, agreement, amountPesewas, overrides) {
     ...overrides,
   });
 }
+
+/** Goes online and resolves after a sync round. */
+export async function syncDevice(device) {
+  device.setOnline(true);
+  await device.root.sync.syncNow();
+}
+
+/** Returns the key-value storage of the device's present or last user. */
+export function getUserStorage({root, services}) {
+  return services.openStorage(`kakra-user-${root.session.user.id}`);
+}
+
+/**
+ * Delays the next request to route until `release` is called.
+ * @returns {{arrival: Promise<void>, release: () => void}}
+ */
+export function holdRequest(api, route) {
+  let release;
+  const released = new Promise(resolve => {
+    release = () => resolve(null);
+  });
+  const arrival = new Promise(resolve => {
+    api.setFault(request => {
+      if (request.route !== route) {
+        return null;
+      }
+      api.setFault(null);
+      resolve();
+      return released;
+    });
+  });
+  return {arrival, release};
+}

@@ -1,3 +1,4 @@
+import {isExistingAgreement} from '../domain/agreements';
 import {
   groupItems,
   mergeRecords,
@@ -18,6 +19,7 @@ function deriveSaleFields(sale, graceDays) {
   const ledger = createLedgerState(sale, graceDays, sale.openingPaidPesewas);
   return {
     ...ledger,
+    isSalePending: true,
     collectorId: sale.agentId,
     depositMethod: 'cash',
     saleDate: getBusinessDate(sale.createdAt),
@@ -39,11 +41,6 @@ function applyUnsyncedPayments(agreement, payloads, graceDays) {
     }
   }
   return {...result, balancePesewas: getBalance(result)};
-}
-
-/** @type {(agreement: object) => boolean} False for an imported or existing agreement, whose deposit was not received through the app. */
-export function isNewSale(agreement) {
-  return agreement.openingPaidPesewas === undefined;
 }
 
 export class AgreementStore {
@@ -126,7 +123,7 @@ export class AgreementStore {
           ? (fields.openingPaidPesewas ?? 0)
           : undefined,
       };
-      const hasReceipt = isNewSale(sale) && sale.depositPesewas > 0;
+      const hasReceipt = !isExistingAgreement(sale) && sale.depositPesewas > 0;
       return hasReceipt
         ? {...sale, depositReceiptNo: takeReceiptNumber()}
         : sale;
@@ -161,7 +158,9 @@ export class AgreementStore {
     const {userId, payments} = this.#account;
     const fromDate = payments.recentFromDate;
     return sale =>
-      sale.agentId === userId && sale.saleDate >= fromDate && isNewSale(sale);
+      sale.agentId === userId &&
+      sale.saleDate >= fromDate &&
+      !isExistingAgreement(sale);
   }
 
   #getGraceDays() {

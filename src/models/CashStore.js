@@ -1,7 +1,7 @@
 import {computed, makeObservable} from 'mobx';
+import {isExistingAgreement} from '../domain/agreements';
 import {sortNewestFirst} from '../domain/collections';
 import {sumAmounts} from '../domain/money';
-import {isNewSale} from './AgreementStore';
 import {RecordView} from './RecordView';
 
 export class CashStore {
@@ -26,7 +26,7 @@ export class CashStore {
       payment => payment.method === 'cash',
     );
     const cashSales = agreements.unsyncedSales.filter(
-      sale => sale.depositMethod === 'cash' && isNewSale(sale),
+      sale => sale.depositMethod === 'cash' && !isExistingAgreement(sale),
     );
     return (
       database.state.cashHeldPesewas +

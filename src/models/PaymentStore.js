@@ -1,8 +1,8 @@
 import {computed, makeObservable} from 'mobx';
 import {sortNewestFirst} from '../domain/collections';
-import {getBusinessDate} from '../domain/dates';
 import {getBalance} from '../domain/ledger';
 import {sumAmounts} from '../domain/money';
+import {getPaymentDate} from '../domain/payments';
 import {AppError} from '../services/api/errors';
 import {getRecentFromDate} from '../services/storage/layout';
 import {RecordView} from './RecordView';
@@ -80,7 +80,7 @@ export class PaymentStore {
   }
 
   getDate(payment) {
-    return payment.countedDate ?? getBusinessDate(payment.recordedAt);
+    return getPaymentDate(payment);
   }
 
   getById(paymentId, customerId) {

@@ -1,8 +1,10 @@
 import {
   createTestFirm,
   createTestSale,
+  getUserStorage,
   recordTestPayment,
   stopTestDevices,
+  syncDevice,
 } from '../../dev/testing/testFirm';
 
 let firm, worker, agreement;
@@ -17,11 +19,6 @@ afterEach(stopTestDevices);
 
 const getBalance = () =>
   worker.root.agreements.getById(agreement.id).balancePesewas;
-
-async function syncWorker() {
-  worker.setOnline(true);
-  await worker.root.sync.syncNow();
-}
 
 test('reduces the balance before the payment syncs', async () => {
   await recordTestPayment(worker, agreement, 30_000);
@@ -53,7 +50,7 @@ test('records one payment and one receipt number for three taps', async () => {
 
 test('records nothing for a tap that repeats a synced payment', async () => {
   const {id} = await recordTestPayment(worker, agreement, 30_000);
-  await syncWorker();
+  await syncDevice(worker);
 
   await recordTestPayment(worker, agreement, 30_000, {id});
 
@@ -70,9 +67,7 @@ test('rejects amountPesewas above the balance', async () => {
 });
 
 test('rejects with storage_failed and changes nothing when storage is full', async () => {
-  const storage = worker.services.openStorage(
-    `kakra-user-${worker.root.session.user.id}`,
-  );
+  const storage = getUserStorage(worker);
   jest
     .spyOn(storage, 'setMany')
     .mockRejectedValueOnce(new Error('disk is full'));
@@ -122,7 +117,7 @@ test('attaches a position that arrived before saving', async () => {
 
 test("totals today's payments and deposits by method", async () => {
   await recordTestPayment(worker, agreement, 30_000);
-  await syncWorker();
+  await syncDevice(worker);
   worker.setOnline(false);
   await recordTestPayment(worker, agreement, 5000, {method: 'momo'});
 
@@ -145,7 +140,7 @@ test("lists another agent's payments once the history is loaded", async () => {
   await firm.admin.root.sync.syncNow();
   await recordTestPayment(firm.admin, agreement, 7000);
   await firm.admin.root.sync.syncNow();
-  await syncWorker();
+  await syncDevice(worker);
 
   await worker.root.history.load(agreement.customerId);
 
