@@ -49,9 +49,10 @@ export function Amount({
           weight="semibold"
           color={color === 'heading' ? 'secondary' : color}
           style={{fontSize: currencySize, letterSpacing: 0}}>
-          {`${commonStrings.currency} `}
+          {commonStrings.currency}
         </Text>
       )}
+      {hasCurrency && ' '}
       {digits}
     </Text>
   );

@@ -1,11 +1,10 @@
 // Imported by path: importing the package's index doubles the release bundle.
 import Activity from 'iconsax-react-nativejs/dist/esm/Activity';
 import Add from 'iconsax-react-nativejs/dist/esm/Add';
-import Archive from 'iconsax-react-nativejs/dist/esm/Archive';
+import ArchiveBox from 'iconsax-react-nativejs/dist/esm/ArchiveBox';
 import ArrowDown2 from 'iconsax-react-nativejs/dist/esm/ArrowDown2';
 import ArrowLeft2 from 'iconsax-react-nativejs/dist/esm/ArrowLeft2';
 import ArrowRight2 from 'iconsax-react-nativejs/dist/esm/ArrowRight2';
-import Bag2 from 'iconsax-react-nativejs/dist/esm/Bag2';
 import Box from 'iconsax-react-nativejs/dist/esm/Box';
 import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
 import CalendarTick from 'iconsax-react-nativejs/dist/esm/CalendarTick';
@@ -33,7 +32,7 @@ import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
 import Key from 'iconsax-react-nativejs/dist/esm/Key';
 import Location from 'iconsax-react-nativejs/dist/esm/Location';
 import Lock1 from 'iconsax-react-nativejs/dist/esm/Lock1';
-import Logout from 'iconsax-react-nativejs/dist/esm/Logout';
+import LogoutCurve from 'iconsax-react-nativejs/dist/esm/LogoutCurve';
 import MessageText from 'iconsax-react-nativejs/dist/esm/MessageText';
 import Mobile from 'iconsax-react-nativejs/dist/esm/Mobile';
 import Moneys from 'iconsax-react-nativejs/dist/esm/Moneys';
@@ -47,20 +46,21 @@ import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
 import Setting2 from 'iconsax-react-nativejs/dist/esm/Setting2';
 import Share from 'iconsax-react-nativejs/dist/esm/Share';
 import Shop from 'iconsax-react-nativejs/dist/esm/Shop';
+import ShoppingBag from 'iconsax-react-nativejs/dist/esm/ShoppingBag';
 import Sms from 'iconsax-react-nativejs/dist/esm/Sms';
 import TaskSquare from 'iconsax-react-nativejs/dist/esm/TaskSquare';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
 import TruckFast from 'iconsax-react-nativejs/dist/esm/TruckFast';
 import User from 'iconsax-react-nativejs/dist/esm/User';
-import UserCirlceAdd from 'iconsax-react-nativejs/dist/esm/UserCirlceAdd';
+import UserAdd from 'iconsax-react-nativejs/dist/esm/UserAdd';
 import Wallet2 from 'iconsax-react-nativejs/dist/esm/Wallet2';
 
 export const icons = {
   activity: Activity,
   add: Add,
-  addUser: UserCirlceAdd,
-  archive: Archive,
+  addUser: UserAdd,
+  archive: ArchiveBox,
   audit: ClipboardText,
   back: ArrowLeft2,
   calendar: Calendar,
@@ -99,11 +99,11 @@ export const icons = {
   receipt: ReceiptText,
   refresh: Refresh,
   review: Flag,
-  sale: Bag2,
+  sale: ShoppingBag,
   search: SearchNormal1,
   settings: Setting2,
   share: Share,
-  signOut: Logout,
+  signOut: LogoutCurve,
   sms: Sms,
   success: TickCircle,
   syncing: CloudChange,

@@ -1,4 +1,5 @@
 import {AccessibilityInfo} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import {shadows, tw} from '../../constants/theme';
@@ -6,6 +7,8 @@ import {Icon} from '../Icon';
 import {icons} from '../icons';
 import {Row} from '../layout/Row';
 import {Text} from '../Text';
+
+const SLIDE_DURATION_MS = 160;
 
 const toneIcons = {
   success: icons.success,
@@ -42,5 +45,13 @@ export function showToast(message, tone = 'success') {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={toastConfig} topOffset={insets.top + 8} />;
+  const duration = useReducedMotion() ? 0 : SLIDE_DURATION_MS;
+
+  return (
+    <Toast
+      config={toastConfig}
+      topOffset={insets.top + 8}
+      animationConfig={{type: 'timing', duration}}
+    />
+  );
 }

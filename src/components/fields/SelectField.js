@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {Platform, View} from 'react-native';
 import {commonStrings} from '../../constants/strings/common';
-import {fonts, tw} from '../../constants/theme';
+import {colors, fonts, tw} from '../../constants/theme';
 import {Button} from '../controls/Button';
 import {icons} from '../icons';
 import {Sheet} from '../sheets/Sheet';
@@ -13,7 +13,7 @@ import {FieldValue} from './FieldValue';
 import {PressableField} from './PressableField';
 
 // TalkBack skips a view whose opacity is 0.
-const overlayStyle = [tw`absolute size-full`, {opacity: 0.01}];
+const overlayStyle = [tw`absolute size-full text-transparent`, {opacity: 0.01}];
 
 /** iOS draws a Picker as a tall wheel, so it opens in a sheet. */
 function WheelSelect({renderPicker, ...fieldProps}) {
@@ -28,9 +28,7 @@ function WheelSelect({renderPicker, ...fieldProps}) {
         onClose={close}
         title={fieldProps.label}
         footer={<Button label={commonStrings.done} onPress={close} />}>
-        {renderPicker({
-          itemStyle: [tw`text-heading`, {fontFamily: fonts.regular}],
-        })}
+        {renderPicker({itemStyle: {fontFamily: fonts.regular}})}
       </Sheet>
     </>
   );
@@ -81,6 +79,7 @@ export function SelectField({
           key={option.value}
           label={option.label}
           value={option.value}
+          color={colors.heading}
         />
       ))}
     </Picker>

@@ -1,10 +1,10 @@
+import {useEffect} from 'react';
 import {KeyboardAvoidingView, Modal, Pressable, View} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import {useEffect} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {commonStrings} from '../../constants/strings/common';
 import {tw} from '../../constants/theme';
@@ -48,7 +48,7 @@ export function SheetFrame({isOpen, onClose, title, isFullHeight, children}) {
         keyboardVerticalOffset={-insets.bottom}
         style={[
           tw`flex-1 justify-end bg-scrim`,
-          {paddingTop: insets.top + 24},
+          {paddingTop: insets.top + 48},
         ]}>
         <Pressable
           aria-hidden

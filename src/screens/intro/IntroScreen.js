@@ -19,7 +19,7 @@ function Slide({title, message, Artwork, width, isActive}) {
   return (
     <View
       aria-hidden={!isActive}
-      style={[tw`justify-center gap-2 px-6`, {width}]}>
+      style={[tw`grow justify-center gap-2 px-6`, {width}]}>
       <View style={tw`shrink h-80 mb-4`}>
         <Artwork />
       </View>

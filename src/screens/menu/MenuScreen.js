@@ -20,7 +20,7 @@ export const MenuScreen = observer(function MenuScreen({navigation}) {
 
   return (
     <Screen title={menuStrings.title}>
-      <ProfileCard onPress={() => navigation.navigate(routes.Profile)} />
+      <ProfileCard onPress={() => navigation.navigate(routes.Settings)} />
       {menuGroups[session.user.role].map(({title, items}) => (
         <MenuGroup key={title} title={title} items={items.map(buildMenuItem)} />
       ))}

@@ -6,6 +6,7 @@ import {
   Notice,
   Screen,
   showToast,
+  Text,
   TextField,
 } from '../../components';
 import {productStrings as strings} from '../../constants/strings/products';
@@ -92,7 +93,7 @@ export const ProductFormScreen = observer(function ProductFormScreen({
       <PricePreview form={form} />
       {savedProduct && (
         <>
-          <Notice message={strings.editMessage} />
+          <Text variant="secondary">{strings.editMessage}</Text>
           <ArchiveButton product={savedProduct} onChanged={navigation.goBack} />
         </>
       )}

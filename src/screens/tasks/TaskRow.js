@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {IconTile, ListRow, Text} from '../../components';
+import {View} from 'react-native';
+import {Icon, icons, IconTile, ListRow, Row, Text} from '../../components';
 import {routes} from '../../constants/routes';
 import {taskStrings as strings} from '../../constants/strings/tasks';
 import {tw} from '../../constants/theme';
@@ -9,37 +10,46 @@ import {PendingBadge} from '../shared';
 import {TaskBadge} from './TaskBadge';
 import {taskTypes} from './taskTypes';
 
+function TaskRowFooter({task, assigneeName}) {
+  return (
+    <View style={tw`flex-1 items-start gap-1`}>
+      {Boolean(assigneeName) && (
+        <Row gap={1} style={tw`max-w-full`}>
+          <Icon icon={icons.user} size={13} color="secondary" variant="Bold" />
+          <Text
+            variant="caption"
+            weight="semibold"
+            numberOfLines={1}
+            style={tw`shrink`}>
+            {assigneeName}
+          </Text>
+        </Row>
+      )}
+      {Boolean(task.doneNote) && (
+        <Text variant="secondary" color="body" numberOfLines={2}>
+          {strings.quoteNote(task.doneNote)}
+        </Text>
+      )}
+      {task.isPending && <PendingBadge />}
+    </View>
+  );
+}
+
 export const TaskRow = observer(function TaskRow({task, showsAssignee}) {
   const navigation = useNavigation();
   const {clock, customers, users} = useStores();
-  const customerName =
-    task.customerId && customers.getById(task.customerId)?.fullName;
-  const names = [
-    showsAssignee && users.getName(task.assigneeId),
-    customerName,
-  ].filter(Boolean);
-  const hasFooter = Boolean(task.doneNote || task.isPending);
+  const assigneeName = showsAssignee && users.getName(task.assigneeId);
+  const hasFooter = Boolean(assigneeName || task.doneNote || task.isPending);
 
   return (
     <ListRow
       leading={<IconTile {...taskTypes[task.type]} />}
       title={task.title}
-      subtitle={names.join(' · ') || strings.types[task.type]}
+      subtitle={
+        customers.getById(task.customerId)?.fullName ?? strings.types[task.type]
+      }
       footer={
-        hasFooter && (
-          <>
-            {Boolean(task.doneNote) && (
-              <Text
-                variant="secondary"
-                color="body"
-                numberOfLines={2}
-                style={tw`w-full`}>
-                {strings.quoteNote(task.doneNote)}
-              </Text>
-            )}
-            {task.isPending && <PendingBadge />}
-          </>
-        )
+        hasFooter && <TaskRowFooter task={task} assigneeName={assigneeName} />
       }
       value={<TaskBadge task={task} today={clock.today} />}
       onPress={() => navigation.navigate(routes.TaskDetail, {taskId: task.id})}
