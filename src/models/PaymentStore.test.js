@@ -1,6 +1,7 @@
 import {
   createTestFirm,
   createTestSale,
+  createTestWorker,
   getUserStorage,
   recordTestPayment,
   stopTestDevices,
@@ -146,4 +147,22 @@ test("lists another agent's payments once the history is loaded", async () => {
 
   const actual = worker.root.payments.listByCustomer(agreement.customerId);
   expect(actual).toMatchObject([{amountPesewas: 7000}]);
+});
+
+test("keeps today's payments through a sync while the clock is a year ahead", async () => {
+  let time = '2027-02-15T09:00:00Z';
+  const device = await createTestWorker(
+    firm,
+    {name: 'Yaw Darko', phone: '0203334444'},
+    {getCurrentTime: () => Date.parse(time)},
+  );
+  device.setOnline(false);
+  await recordTestPayment(device, agreement, 30_000);
+
+  time = '2028-02-15T09:00:00Z';
+  await syncDevice(device);
+  time = '2027-02-15T10:00:00Z';
+  await device.restart();
+
+  expect(device.root.payments.todayTotals.collectedPesewas).toBe(30_000);
 });

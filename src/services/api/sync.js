@@ -38,7 +38,7 @@ export async function postOutbox(client, items, sentAt) {
 /**
  * @param {Client} client
  * @param {string | null} cursor
- * @returns {Promise<Schemas['SyncResponse'] & {serverTime: number}>} serverTime is NaN without a Date header.
+ * @returns {Promise<Schemas['SyncResponse'] & {serverTime: number | null}>} serverTime is null without a Date header.
  */
 export async function getSyncPage(client, cursor) {
   const {data, headers} = await client.get('/sync', {
@@ -48,5 +48,5 @@ export async function getSyncPage(client, cursor) {
   if (typeof data?.cursor !== 'string') {
     throw createInterceptedError('/sync');
   }
-  return {...data, serverTime: Date.parse(headers.date)};
+  return {...data, serverTime: Date.parse(headers.date) || null};
 }

@@ -123,8 +123,11 @@ export class LocalDatabase {
 
   async #writeUpdate({changes = {}, ...stateValues}) {
     const historyBuckets = await this.history.mergeChanges(changes);
-    const today = getBusinessDate(this.#getCurrentTime());
-    const scope = {userId: this.userId, today};
+    const {serverDate = this.state.serverDate} = stateValues;
+    const scope = {
+      userId: this.userId,
+      today: this.#getEarliestDate(serverDate),
+    };
     const residentUpdates = Object.values(this.collections).map(collection => ({
       collection,
       buckets: collection.mergeChanges(changes, scope),
@@ -154,6 +157,12 @@ export class LocalDatabase {
         collection.setBuckets(buckets);
       }
     });
+  }
+
+  // A clock that is ahead must not expire the records that are still recent.
+  #getEarliestDate(serverDate) {
+    const phoneDate = getBusinessDate(this.#getCurrentTime());
+    return serverDate && serverDate < phoneDate ? serverDate : phoneDate;
   }
 
   #getKey(collection, bucketId) {

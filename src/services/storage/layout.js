@@ -19,6 +19,7 @@ export const CACHED_STATE = {
   user: null,
   firm: null,
   cashHeldPesewas: 0,
+  serverDate: null,
   generation: 0,
   hasStaleRecords: false,
   progress: {

@@ -1,5 +1,5 @@
 import {observable, runInAction} from 'mobx';
-import {DAY_MS} from '../../domain/dates';
+import {DAY_MS, getBusinessDate} from '../../domain/dates';
 import {getSyncPage, postOutbox} from '../api/sync';
 import {buildChangesUpdate} from './buildChangesUpdate';
 import {requeueLostRecords} from './lostRecords';
@@ -130,6 +130,7 @@ export class Synchronizer {
   async #storePage({cursor, hasMore, firstSync, changes, serverTime}) {
     await this.#database.commit(state => ({
       ...buildChangesUpdate(state, changes),
+      serverDate: serverTime && getBusinessDate(serverTime),
       progress: hasMore
         ? {
             ...state.progress,
@@ -138,9 +139,9 @@ export class Synchronizer {
           }
         : {cursor, isComplete: true, lastSyncAt: this.#getTimestamp()},
     }));
-    const skewMs = Math.abs(serverTime - this.#services.getCurrentTime());
     this.#setState({hasMorePages: hasMore});
-    if (!Number.isNaN(skewMs)) {
+    if (serverTime) {
+      const skewMs = Math.abs(serverTime - this.#services.getCurrentTime());
       this.#setState({isClockWrong: skewMs > DAY_MS});
     }
     if (!hasMore && Object.keys(changes).length > 0) {
