@@ -17,7 +17,7 @@ export const cashStrings = {
   noHandoversMessage:
     'When an agent declares cash in Kakra, you count it and confirm here.',
   count: 'Count',
-  exact: 'Exact',
+  
   confirmTitle: 'Confirm handover',
   confirmMessage: (name, amount) =>
     `${name} declared ${amount}. Count the cash and enter what you received.`,

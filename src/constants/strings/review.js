@@ -66,7 +66,7 @@ export const reviewStrings = {
     refunded: {
       label: 'Refunded',
       outcome: 'Refunded',
-      effect: 'Records that the money was handed back to the customer.',
+      effect: 'Records that the office handed the money back. Balances and the agent’s cash held do not change.',
     },
     void: {
       label: 'Void',

@@ -2,23 +2,9 @@ import {observer} from 'mobx-react-lite';
 import {Amount, Badge, icons, IconTile, ListRow} from '../../components';
 import {cashStrings as strings} from '../../constants/strings/cash';
 import {commonStrings} from '../../constants/strings/common';
-import {myCashStrings} from '../../constants/strings/myCash';
-import {formatAmount} from '../../domain/money';
 import {formatMoment} from '../../domain/relativeTimes';
 import {useStores} from '../../hooks/useStores';
-
-function DifferenceBadge({handover}) {
-  const differencePesewas = handover.countedPesewas - handover.declaredPesewas;
-  const amount = formatAmount(Math.abs(differencePesewas));
-  if (differencePesewas === 0) {
-    return <Badge label={strings.exact} tone="success" />;
-  }
-  return differencePesewas < 0 ? (
-    <Badge label={myCashStrings.short(amount)} tone="danger" />
-  ) : (
-    <Badge label={myCashStrings.over(amount)} tone="warning" />
-  );
-}
+import {getHandoverBadge} from '../myCash/HandoverRow';
 
 export const AgentHandoverRow = observer(function AgentHandoverRow({
   handover,
@@ -36,7 +22,7 @@ export const AgentHandoverRow = observer(function AgentHandoverRow({
         {...rowProps}
         leading={<IconTile icon={icons.cash} tone="success" />}
         value={<Amount pesewas={handover.countedPesewas} />}
-        caption={<DifferenceBadge handover={handover} />}
+        caption={<Badge {...getHandoverBadge(handover)} />}
       />
     );
   }

@@ -17,13 +17,10 @@ import {colors, tw} from '../../constants/theme';
 import {getErrorMessage} from '../../hooks/getErrorMessage';
 import {ImportTotals} from './ImportTotals';
 
-// The server words unreadable_file for the Admin, naming what is wrong with this file.
+// The server words its refusal of a file for the Admin, naming the cause.
 function describeError(error) {
-  const messages = {
-    too_large: strings.tooLarge,
-    unreadable_file: error.message,
-  };
-  return messages[error.code] ?? getErrorMessage(error);
+  if (error.code === 'unreadable_file' || error.field === 'file') {return error.message;}
+return error.code === 'too_large' ? strings.tooLarge : getErrorMessage(error);
 }
 
 function Progress({stage, uploadFraction}) {
