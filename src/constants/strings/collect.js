@@ -13,7 +13,7 @@ export const collectStrings = {
     overdue: 'Overdue',
     due: 'Today',
     promised: 'Promised',
-    week: 'Next 7 days',
+    week: 'Upcoming',
   },
   daysLate: dayCount => `${formatCount(dayCount, 'day')} late`,
   dueToday: 'Due today',

@@ -62,7 +62,7 @@ export const receiptStrings = {
   nextDue: 'Next due',
   overdue: 'Still overdue',
   dueOn: (amount, date) => `${amount} on ${date}`,
-  dueSince: (amount, date) => `${amount} since ${date}`,
+  overdueSince: 'Overdue since',
   share: 'Share',
   sms: 'Send SMS',
   done: 'Done',

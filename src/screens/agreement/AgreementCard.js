@@ -95,21 +95,23 @@ export const AgreementCard = observer(function AgreementCard({
 
   return (
     <Card onPress={onPress} style={tw`gap-2.5`}>
-      <Row>
-        <View style={tw`flex-1 gap-0.5`}>
-          <Text variant="rowTitle">{agreement.productName}</Text>
-          {subtitle && <Text variant="secondary">{subtitle}</Text>}
-        </View>
-        <Badge
-          label={strings.statuses[summary.status]}
-          {...STATUS_BADGES[summary.status]}
-        />
-      </Row>
+      <View style={tw`gap-0.5`}>
+        <Row style={tw`items-start`}>
+          <Text variant="rowTitle" style={tw`flex-1`}>
+            {agreement.productName}
+          </Text>
+          <Badge
+            label={strings.statuses[summary.status]}
+            {...STATUS_BADGES[summary.status]}
+          />
+        </Row>
+        {subtitle && <Text variant="secondary">{subtitle}</Text>}
+      </View>
       <Row isSpread gap={1} style={tw`flex-wrap`}>
         <Amount
           pesewas={summary.balancePesewas}
           size="title"
-          isVoided={summary.status === 'cancelled'}
+          color={summary.status === 'cancelled' ? 'secondary' : 'heading'}
         />
         <Text variant="secondary">
           {strings.leftOf(formatAmount(summary.financedPesewas))}

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {ActionSheet, icons, showToast} from '../../components';
+import {ActionSheet, Button, icons, showToast} from '../../components';
 import {routes} from '../../constants/routes';
 import {agreementStrings} from '../../constants/strings/agreements';
 import {collectStrings as strings} from '../../constants/strings/collect';
@@ -32,16 +32,15 @@ export function VisitSheet({
     showToast(strings.outcomeSaved(customer.fullName, label));
   }
 
+  function openPaymentForm() {
+    sheetProps.onClose();
+    navigation.navigate(routes.LogPayment, {
+      agreementId: agreement.id,
+      amountPesewas,
+    });
+  }
+
   const actions = [
-    {
-      label: strings.logPayment(formatMoney(amountPesewas)),
-      icon: icons.payment,
-      onPress: () =>
-        navigation.navigate(routes.LogPayment, {
-          agreementId: agreement.id,
-          amountPesewas,
-        }),
-    },
     {
       label: strings.promised,
       icon: icons.promise,
@@ -68,10 +67,14 @@ export function VisitSheet({
     <ActionSheet
       {...sheetProps}
       title={customer.fullName}
-      message={[agreement.productName, customer.addressText]
-        .filter(Boolean)
-        .join(' · ')}
+      message={agreement.productName}
       actions={actions}
+      footer={
+        <Button
+          label={strings.logPayment(formatMoney(amountPesewas))}
+          onPress={openPaymentForm}
+        />
+      }
     />
   );
 }

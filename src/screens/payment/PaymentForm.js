@@ -74,7 +74,7 @@ export const PaymentForm = observer(function PaymentForm({
                 ? strings.confirmAmount(formatMoney(amountPesewas))
                 : strings.confirm
             }
-            isDisabled={!isPayable}
+            isDisabled={!isPayable || warning !== null}
             isLoading={form.isSaving}
             onPress={form.submit}
           />

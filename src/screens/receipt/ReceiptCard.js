@@ -55,9 +55,11 @@ function NextDueRow({summary: {nextDue, arrearsPesewas}, today}) {
   const dueDate = formatShortDate(nextDue.date, today);
 
   return arrearsPesewas > 0 ? (
-    <DetailRow
-      label={strings.overdue}
-      value={strings.dueSince(formatMoney(arrearsPesewas), dueDate)}
+    <DetailList
+      entries={[
+        [strings.overdue, formatMoney(arrearsPesewas)],
+        [strings.overdueSince, dueDate],
+      ]}
     />
   ) : (
     <DetailRow

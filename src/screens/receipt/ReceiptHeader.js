@@ -30,7 +30,12 @@ export function ReceiptHeader({payment, voidRequest, isNew}) {
       <Text variant="section" role="heading">
         {isVoided ? headings.voided : headings.recorded}
       </Text>
-      <Amount pesewas={payment.amountPesewas} size="main" isVoided={isVoided} />
+      <Amount
+        pesewas={payment.amountPesewas}
+        size="main"
+        isVoided={isVoided}
+        hasCurrency={!isVoided}
+      />
       {!payment.isRejected && (
         <Badge {...getStatusBadge(payment, voidRequest)} />
       )}
