@@ -27,6 +27,7 @@ export async function createExtremeFirm() {
     depositPesewas: 0,
     markupBasisPoints: 0,
     instalmentCount: 3,
+    openingPaidPesewas: 0,
     saleDate: addMonthsToDate(getToday(), -4),
     firstDueDate: addMonthsToDate(getToday(), -2),
   });
