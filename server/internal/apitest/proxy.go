@@ -76,3 +76,11 @@ func (p *Proxy) admit(client net.Conn) bool {
 	p.connections = append(p.connections, client)
 	return true
 }
+
+// StartUnreachableProxy stands for a dependency that is down throughout the test.
+func StartUnreachableProxy(t testing.TB) *Proxy {
+	t.Helper()
+	proxy := startProxy(t, "")
+	proxy.SetDown(true)
+	return proxy
+}

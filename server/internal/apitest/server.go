@@ -10,6 +10,7 @@ import (
 	"log/slog"
 	"net/http/httptest"
 	"testing"
+	"time"
 
 	"github.com/prometheus/client_golang/prometheus"
 	"github.com/stretchr/testify/require"
@@ -80,9 +81,9 @@ func runWithDatabase(m *testing.M) (err error) {
 	return nil
 }
 
-// Connect returns a Server for a process that the test started itself. Only its URL is set.
+// Connect returns a Server for a process that the test started itself. Only its URL and Clock are set.
 func Connect(t testing.TB, url string) *Server {
-	return &Server{URL: url, t: t}
+	return &Server{URL: url, Clock: &Clock{now: time.Now()}, t: t}
 }
 
 // NewServer starts a server that stops with the test. It prints server failures to the test's output.

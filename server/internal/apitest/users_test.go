@@ -137,3 +137,40 @@ func TestSignOutWorker_RevokesTokenButNotPassword(t *testing.T) {
 	renameSelf(worker).RequireError(http.StatusUnauthorized, "session_revoked")
 	attemptLogin(worker, worker.Email, apitest.Password).RequireStatus(http.StatusOK)
 }
+
+func TestWorkerRoutes_WriteAuditEntries(t *testing.T) {
+	t.Parallel()
+	fixture := newSaleFixture(t)
+	expected := map[api.AuditEntryAction][]api.AuditChange{
+		"reset_code_issued": {},
+		"user_signed_out":   {},
+		"role_changed":      {{Field: "role", OldValue: new("worker"), NewValue: new("admin")}},
+		"status_changed":    {{Field: "status", OldValue: new("active"), NewValue: new("deactivated")}},
+	}
+
+	issueResetCode(fixture.admin, fixture.worker)
+	signOutUser(fixture.admin, fixture.worker)
+	setUserRole(fixture.admin, fixture.worker, "admin").RequireStatus(http.StatusNoContent)
+	fixture.deactivateWorker()
+
+	actual := map[api.AuditEntryAction][]api.AuditChange{}
+	for _, entry := range fixture.listAuditEntries() {
+		assert.Equal(t, "Kofi Mensah", entry.SubjectName)
+		actual[entry.Action] = entry.Changes
+	}
+	assert.Equal(t, expected, actual)
+}
+
+func TestLastSyncTime_IsStoredAtMostOnceAMinute(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	worker := server.CreateFirm().AddWorker("Kofi Mensah")
+	expected := server.Clock.Now().Add(80 * time.Second)
+
+	for range 4 {
+		worker.Pull("")
+		server.Clock.Advance(40 * time.Second)
+	}
+
+	assert.Equal(t, expected, getStoredUser(t, server, worker).LastSyncAt.UTC())
+}

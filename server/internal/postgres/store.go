@@ -91,12 +91,12 @@ func (s *Store) Close() error {
 	return s.pool.Close()
 }
 
-// ChangeSyncEpoch invalidates every sync cursor. The epoch is at least the current Unix time,
+// ChangeSyncEpoch invalidates every sync cursor. The epoch is at least the current Unix time in milliseconds,
 // so restoring the same backup twice does not repeat a value.
 func (s *Store) ChangeSyncEpoch(ctx context.Context) (int64, error) {
 	var epoch int64
 	err := s.db.WithContext(ctx).
-		Raw(`UPDATE sync_epoch SET epoch = greatest(epoch + 1, extract(epoch FROM now())) RETURNING epoch`).
+		Raw(`UPDATE sync_epoch SET epoch = greatest(epoch + 1, extract(epoch FROM now()) * 1000) RETURNING epoch`).
 		Scan(&epoch).Error
 	return epoch, err
 }

@@ -1,0 +1,12 @@
+FROM golang:1.26 AS build
+WORKDIR /src
+COPY go.mod go.sum ./
+RUN go mod download
+COPY . .
+RUN CGO_ENABLED=0 go build -trimpath -o /kakra-server ./cmd/server
+
+FROM gcr.io/distroless/static-debian12:nonroot
+COPY --from=build /kakra-server /usr/local/bin/kakra-server
+ENV METRICS_ADDRESS=:9090
+EXPOSE 8080 9090
+ENTRYPOINT ["/usr/local/bin/kakra-server"]
