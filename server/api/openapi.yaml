@@ -1158,14 +1158,15 @@ components:
       type: object
       required: [id, customerId, agreementId, agentId, method, amountPesewas, receiptNo, recordedAt]
       properties:
-        id: {type: string, format: uuid}
-        customerId: {type: string, format: uuid}
-        agreementId: {type: string, format: uuid}
-        agentId: {type: string, format: uuid}
-        method: {$ref: '#/components/schemas/PaymentMethod'}
-        amountPesewas: {type: integer, format: int64}
-        receiptNo: {type: string}
-        recordedAt: {type: string, format: date-time}
+        # x-order puts the fields that consecutive payments share side by side, which makes a gzipped page smaller.
+        id: {type: string, format: uuid, x-order: 1}
+        customerId: {type: string, format: uuid, x-order: 2}
+        agreementId: {type: string, format: uuid, x-order: 3}
+        agentId: {type: string, format: uuid, x-order: 4}
+        method: {$ref: '#/components/schemas/PaymentMethod', x-order: 5}
+        amountPesewas: {type: integer, format: int64, x-order: 6}
+        receiptNo: {type: string, x-order: 7}
+        recordedAt: {type: string, format: date-time, x-order: 8}
         countedDate: {type: string, format: date, description: Present only when the payment counts on another date than that
             of `recordedAt`.}
         reference: {type: string}

@@ -160,3 +160,17 @@ func TestPushPayment_AnotherFirmsAgreementIsNotFound(t *testing.T) {
 	assert.Equal(t, "agreementId", actual)
 	assert.Empty(t, fixture.getSale().Payments)
 }
+
+func TestPushPayment_OutOfDateOrderGivesTheStateOfDateOrder(t *testing.T) {
+	t.Parallel()
+	fixture := newSaleFixture(t)
+	fixture.setDate(time.March, 20)
+	earlier := fixture.newPayment(20_000)
+	fixture.setDate(time.April, 18)
+	fixture.pushPayment(5000)
+
+	actual := (*fixture.worker.PushAccepted(earlier).Agreements)[0]
+
+	assert.Equal(t, "2027-04-23", actual.DelinquentFromDate.String())
+	assert.Equal(t, "2027-04-18", actual.LastPaymentDate.String())
+}

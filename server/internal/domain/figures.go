@@ -96,10 +96,17 @@ func (d DailyFigures) accumulateAgreement(agreement *Agreement, payments []Payme
 	if !agreement.IsImported() && agreement.CancelOutcome != CancelMistake {
 		d.accumulateSale(agreement, sign)
 	}
-	states := listLedgerStates(agreement, payments, graceDays)
+	allInstalments := indexRange{start: 0, end: agreement.InstalmentCount}
+	d.accumulateStates(agreement, listLedgerStates(agreement, payments, graceDays), allInstalments, graceDays, sign)
+}
+
+// indexRange excludes end.
+type indexRange struct{ start, end int }
+
+func (d DailyFigures) accumulateStates(agreement *Agreement, states []Ledger, instalments indexRange, graceDays int, sign int64) {
 	d.accumulateStatusPeriods(agreement, states, sign)
 	if agreement.CancelledAt == nil {
-		d.accumulateInstalments(agreement, states, graceDays, sign)
+		d.accumulateInstalments(agreement, states, instalments, graceDays, sign)
 	}
 }
 
@@ -130,11 +137,11 @@ func (d DailyFigures) accumulateSale(agreement *Agreement, sign int64) {
 	}
 }
 
-func (d DailyFigures) accumulateInstalments(agreement *Agreement, states []Ledger, graceDays int, sign int64) {
+func (d DailyFigures) accumulateInstalments(agreement *Agreement, states []Ledger, instalments indexRange, graceDays int, sign int64) {
 	schedule := BuildSchedule(agreement.Terms)
 	totalPaidPesewas := states[len(states)-1].TotalPaidPesewas
 	receivedDate := DateOf(agreement.ReceivedAt)
-	for index := range schedule.InstalmentCount {
+	for index := instalments.start; index < min(instalments.end, schedule.InstalmentCount); index++ {
 		dueDate := schedule.DueDate(index)
 		row := d.getRow(agreement.CollectorID, dueDate)
 		row.UnpaidPesewas += sign * (schedule.AmountDue(index) - schedule.AmountPaid(index, totalPaidPesewas))

@@ -24,6 +24,16 @@ func ComputeLedger(agreement *Agreement, payments []Payment, graceDays int) Ledg
 
 // listLedgerStates returns the opening state, then the state after each payment in date order.
 func listLedgerStates(agreement *Agreement, payments []Payment, graceDays int) []Ledger {
+	var openingPesewas int64
+	if agreement.IsImported() {
+		openingPesewas = *agreement.OpeningPaidPesewas
+	}
+	schedule := BuildSchedule(agreement.Terms)
+	return listStatesFrom(newLedger(schedule, openingPesewas, graceDays), schedule, payments, graceDays)
+}
+
+// listStatesFrom returns initial, then the state after each payment in date order.
+func listStatesFrom(initial Ledger, schedule Schedule, payments []Payment, graceDays int) []Ledger {
 	counted := make([]*Payment, 0, len(payments))
 	for index := range payments {
 		if payments[index].VoidedAt == nil {
@@ -32,13 +42,8 @@ func listLedgerStates(agreement *Agreement, payments []Payment, graceDays int) [
 	}
 	slices.SortFunc(counted, func(a, b *Payment) int { return cmp.Compare(a.CountedDate, b.CountedDate) })
 
-	var openingPesewas int64
-	if agreement.IsImported() {
-		openingPesewas = *agreement.OpeningPaidPesewas
-	}
-	schedule := BuildSchedule(agreement.Terms)
 	states := make([]Ledger, 1, len(counted)+1)
-	states[0] = newLedger(schedule, openingPesewas, graceDays)
+	states[0] = initial
 	for index, payment := range counted {
 		states = append(states, applyPayment(states[index], payment, schedule, graceDays))
 	}

@@ -37,7 +37,7 @@ func (tx *Tx) encodePayment(payment *domain.Payment) (paymentRow, error) {
 		AmountPesewas: payment.AmountPesewas, Method: payment.Method, Reference: payment.Reference,
 		ReceiptNo: payment.ReceiptNo, Location: location,
 		RecordedAt: payment.RecordedAt, CountedDate: payment.CountedDate, ReceivedAt: payment.ReceivedAt,
-		VoidedAt: payment.VoidedAt, VoidReason: tx.encrypt(payment.VoidReason), CreatedNumber: synced.ChangeNumber,
+		CreatedNumber: synced.ChangeNumber,
 	}, err
 }
 
@@ -55,7 +55,36 @@ func (tx *Tx) decodePayment(row *paymentRow) (domain.Payment, error) {
 
 // InsertPayments stores new payments. The caller updates their agreements and the daily figures.
 func (tx *Tx) InsertPayments(payments []domain.Payment) error {
-	return insertRecords(tx.db.Table(paymentsTable), payments, tx.encodePayment)
+	rows, err := convertAll(payments, tx.encodePayment)
+	if err != nil || len(rows) == 0 {
+		return err
+	}
+	// Arrays keep this one prepared statement for any number of rows, and encode faster than GORM's list of values.
+	return tx.db.Exec(`
+		INSERT INTO payments (
+			firm_id, id, customer_id, agreement_id, agent_id, amount_pesewas, method, reference, receipt_no,
+			location, recorded_at, counted_date, received_at, created_number, change_number
+		)
+		SELECT ?, * FROM unnest(
+			?::uuid[], ?::uuid[], ?::uuid[], ?::uuid[], ?::bigint[], ?::text[], ?::text[], ?::text[],
+			?::bytea[], ?::timestamptz[], ?::date[], ?::timestamptz[], ?::bigint[], ?::bigint[]
+		)`,
+		tx.Firm.ID,
+		toColumnArray(rows, func(row *paymentRow) [16]byte { return row.ID }),
+		toColumnArray(rows, func(row *paymentRow) [16]byte { return row.CustomerID }),
+		toColumnArray(rows, func(row *paymentRow) [16]byte { return row.AgreementID }),
+		toColumnArray(rows, func(row *paymentRow) [16]byte { return row.AgentID }),
+		toColumnArray(rows, func(row *paymentRow) int64 { return row.AmountPesewas }),
+		toColumnArray(rows, func(row *paymentRow) string { return string(row.Method) }),
+		toColumnArray(rows, func(row *paymentRow) string { return row.Reference }),
+		toColumnArray(rows, func(row *paymentRow) string { return row.ReceiptNo }),
+		toColumnArray(rows, func(row *paymentRow) []byte { return row.Location }),
+		toColumnArray(rows, func(row *paymentRow) time.Time { return row.RecordedAt }),
+		toColumnArray(rows, func(row *paymentRow) time.Time { return row.CountedDate.Time() }),
+		toColumnArray(rows, func(row *paymentRow) time.Time { return row.ReceivedAt }),
+		toColumnArray(rows, func(row *paymentRow) int64 { return row.CreatedNumber }),
+		toColumnArray(rows, func(row *paymentRow) int64 { return row.ChangeNumber }),
+	).Error
 }
 
 // VoidPayment stores the void of payment, the only update that the table's trigger allows.

@@ -12,8 +12,8 @@ const agreementPageSize = 1000
 // ledgerEdit changes an agreement or its payments, and returns the payments as they now are.
 type ledgerEdit func(agreement *domain.Agreement, payments []domain.Payment) []domain.Payment
 
-// editLedgers is the only way in which a stored agreement changes. It applies edit to each of agreements in place,
-// stores their new ledger states and collectors, and adds the difference to figures, which the caller stores.
+// editLedgers applies edit to each of agreements in place and recomputes it from all of its payments. It stores the
+// new ledger states and collectors, and adds the difference to figures, which the caller stores.
 // previousGraceDays is the setting with which the stored figures were computed.
 func editLedgers(
 	tx *postgres.Tx, agreements []domain.Agreement, previousGraceDays int, figures domain.DailyFigures, edit ledgerEdit,

@@ -3,8 +3,6 @@ package service
 import (
 	"cmp"
 
-	"github.com/google/uuid"
-
 	"kakra/server/internal/domain"
 )
 
@@ -95,38 +93,4 @@ func (b *outboxBatch) validateExistingAgreement(agreement *domain.Agreement, sch
 			schedule.FinancedPesewas, *agreement.OpeningPaidPesewas)
 	}
 	return nil
-}
-
-// saveLedgers stores the new agreements and payments, with the ledger states and daily figures that follow from them.
-func (b *outboxBatch) saveLedgers() error {
-	newPayments := b.payments.listChanged()
-	newPaymentsByAgreement := map[uuid.UUID][]domain.Payment{}
-	for _, payment := range newPayments {
-		newPaymentsByAgreement[payment.AgreementID] = append(newPaymentsByAgreement[payment.AgreementID], payment)
-	}
-	graceDays := b.tx.Firm.GraceDays
-	figures := domain.DailyFigures{}
-	var created, paid []domain.Agreement
-	for _, agreement := range b.agreements.listChanged() {
-		if b.newAgreementIDs[agreement.ID] {
-			recomputeAgreement(&agreement, newPaymentsByAgreement[agreement.ID], graceDays, figures)
-			created = append(created, agreement)
-		} else {
-			paid = append(paid, agreement)
-		}
-	}
-	err := editLedgers(b.tx, paid, graceDays, figures, func(agreement *domain.Agreement, payments []domain.Payment) []domain.Payment {
-		return append(payments, newPaymentsByAgreement[agreement.ID]...)
-	})
-	if err != nil {
-		return err
-	}
-	for _, agreement := range append(paid, created...) {
-		b.agreements.put(agreement.ID, agreement)
-	}
-	return runSteps(
-		func() error { return b.tx.InsertAgreements(created) },
-		func() error { return b.tx.InsertPayments(newPayments) },
-		func() error { return b.tx.AddDailyFigures(figures) },
-	)
 }

@@ -28,7 +28,9 @@ type outboxBatch struct {
 	handovers    recordSet[domain.Handover]
 	reviews      recordSet[domain.Review]
 
+	// The ledger states in agreements do not include newPayments until saveLedgers.
 	newAgreementIDs map[uuid.UUID]bool
+	newPayments     map[uuid.UUID][]domain.Payment
 	// references are the items' mobile money references; usedReferences has those already taken, in upper case.
 	references     []string
 	usedReferences map[string]bool
@@ -38,7 +40,7 @@ type outboxBatch struct {
 func newOutboxBatch(actor domain.Actor, items []domain.DecodedItem, now time.Time) *outboxBatch {
 	batch := &outboxBatch{
 		actor: actor, now: now,
-		newAgreementIDs: map[uuid.UUID]bool{}, usedReferences: map[string]bool{},
+		newAgreementIDs: map[uuid.UUID]bool{}, newPayments: map[uuid.UUID][]domain.Payment{}, usedReferences: map[string]bool{},
 	}
 	for index := range items {
 		batch.requestRecords(&items[index])

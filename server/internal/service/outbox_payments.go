@@ -34,12 +34,10 @@ func (b *outboxBatch) createPayment(item *domain.DecodedItem, payload *domain.Pa
 	}
 	payment.CustomerID, payment.ReceivedAt, payment.CreatedNumber = agreement.CustomerID, b.now, b.tx.NextChangeNumber()
 	b.payments.put(payment.ID, payment)
-
-	// The running total finds overpayments. saveLedgers computes the rest of the state.
-	agreement.TotalPaidPesewas += payment.AmountPesewas
+	b.newPayments[agreement.ID] = append(b.newPayments[agreement.ID], payment)
 	b.agreements.put(agreement.ID, agreement)
 
-	b.flagPaymentIf(agreement.CreditPesewas() > 0, payment.ID, domain.ReviewOverpayment)
+	b.flagPaymentIf(agreement.IsOverpaidBy(b.newPayments[agreement.ID]), payment.ID, domain.ReviewOverpayment)
 	b.flagPaymentIf(agreement.CancelledAt != nil, payment.ID, domain.ReviewCancelledAgreement)
 	b.flagPaymentIf(isClockSkewed, payment.ID, domain.ReviewClockSkew)
 	b.flagPaymentIf(b.actor.DeactivatedAt != nil, payment.ID, domain.ReviewReceivedAfterDeactivation)
