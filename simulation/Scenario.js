@@ -137,7 +137,11 @@ export class Scenario {
     const {office, journal} = this;
     const snapshot = await office.readSnapshot(office.users[0]);
     const {counts, violations} = await checkReceipts(this, snapshot);
-    violations.push(...journal.violations, ...checkLedgers(snapshot));
+    violations.push(
+      ...journal.violations,
+      ...checkLedgers(snapshot),
+      ...this.server.listInternalErrors(),
+    );
     for (const phone of this.phones) {
       // After an offline restart the stores show only what was written to storage.
       phone.services.network.setOnline(false);

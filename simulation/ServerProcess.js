@@ -27,6 +27,7 @@ export class ServerProcess {
   #databaseName;
   #port;
   #child = null;
+  #logLines = [];
 
   static async create(baseUrl) {
     const output = `${BINARY_DIRECTORY}/`;
@@ -53,15 +54,20 @@ export class ServerProcess {
   async start() {
     this.#child = spawn(`${BINARY_DIRECTORY}/dev`, ['-seed=false'], {
       env: {...this.#getEnvironment(), PORT: String(this.#port)},
-      stdio: ['ignore', 'pipe', 'inherit'],
+      stdio: ['ignore', 'pipe', 'pipe'],
     });
+    createInterface(this.#child.stderr).on('line', line =>
+      this.#logLines.push(line),
+    );
     for await (const line of createInterface(this.#child.stdout)) {
       if (line.includes(this.url)) {
         this.#child.stdout.resume();
         return;
       }
     }
-    throw new Error('the server exited before it listened');
+    throw new Error(
+      `the server exited before it listened: ${this.#logLines.at(-1)}`,
+    );
   }
 
   /** Kills the process without a graceful shutdown, in the middle of whatever it does. */
@@ -105,6 +111,11 @@ export class ServerProcess {
   async dropDatabases() {
     await this.#dropDatabase(this.#databaseName);
     await this.#dropDatabase(this.#getBackupName());
+  }
+
+  /** Lists the requests that the server itself answered with 500. An outage must give 503. */
+  listInternalErrors() {
+    return this.#logLines.filter(line => line.includes('status=500'));
   }
 
   readRows(statement, values) {

@@ -64,7 +64,10 @@ export async function checkReceipts({server, office, journal}, snapshot) {
       duplicated: rows.length - rowsByReference.size,
     },
     violations: [
-      ...lost.map(({id}) => `payment ${id} showed a receipt and is lost`),
+      ...lost.map(
+        ({id}) =>
+          `payment ${id} showed a receipt and is lost (discarded as refused: ${journal.discardedIds.has(id)})`,
+      ),
       ...missingWrites.map(
         ({entity, record}) => `${entity} ${record.id} is lost`,
       ),

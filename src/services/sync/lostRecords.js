@@ -1,7 +1,7 @@
 import {splitIntoChunks} from '../../domain/collections';
 import {formatBucketKey, parseBucketKey} from '../storage/layout';
 import {buildCreatePayload, ENTITIES} from './entities';
-import {toPendingItem} from './outboxItems';
+import {isRefused, toPendingItem} from './outboxItems';
 
 const BUCKETS_PER_READ = 200;
 const ADMIN_ENTITIES = ['product', 'task'];
@@ -109,7 +109,11 @@ export async function requeueLostRecords(database, services) {
       .flat()
       .filter(write => !queuedKeys.has(getWriteKey(write)))
       .map(write => toPendingItem({...write, id: createUuid(), createdAt}));
-    return {outbox: [...items, ...outbox]};
+    // A refused payment is held in a review item, which may have been lost too.
+    const queuedItems = outbox.map(item =>
+      isRefused(item) ? toPendingItem(item) : item,
+    );
+    return {outbox: [...items, ...queuedItems]};
   });
   await database.runExclusive(() =>
     database.store.removeValues(staleBuckets.map(({key}) => key)),

@@ -81,6 +81,17 @@ test('sends a lost sale before a payment that was never synced', async () => {
   expect(listRecords('agreements')).toMatchObject([{totalPaidPesewas: 30_000}]);
 });
 
+test('sends a refused item again, so that the server keeps it for review again', async () => {
+  await createTestSale(worker, {customer: {phone: '024'}});
+  await restoreServer();
+  api.requests.length = 0;
+
+  await syncDevice(worker);
+
+  const actual = api.requests.flatMap(({body}) => body?.items ?? []);
+  expect(actual).toMatchObject([{entity: 'customer'}, {entity: 'agreement'}]);
+});
+
 test('asks again for the void of a lost payment', async () => {
   const {agreement} = await createTestSale(worker);
   const {id} = await recordTestPayment(worker, agreement, 30_000);
