@@ -1,4 +1,5 @@
 import {render, screen} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
 import {Amount} from './Amount';
 
 test('shows the currency on a main amount', () => {
@@ -15,7 +16,9 @@ test('strikes through a voided amount', () => {
   });
 });
 
-test('shrinks an amount of twelve characters', () => {
+test('shrinks an amount of twelve characters on a 320 dp screen', () => {
+  jest.spyOn(Dimensions, 'get').mockReturnValue({width: 320});
+
   render(<Amount pesewas={123_456_789} size="main" />);
 
   expect(screen.getByText('GHS 1,234,567.89')).toHaveStyle({fontSize: 27});

@@ -30,7 +30,7 @@ function TabButton({label, icon, isActive, onPress}) {
         />
       </View>
       <Text
-        variant="caption"
+        variant="inherit"
         weight={isActive ? 'semibold' : 'regular'}
         color={color}
         numberOfLines={1}

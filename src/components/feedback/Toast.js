@@ -21,11 +21,12 @@ const toastConfig = {
     <Row
       gap={2.5}
       style={[
-        tw`max-w-5/6 px-4 py-3 rounded-button bg-heading`,
+        tw`self-stretch min-h-14 mx-2 px-4 py-3 rounded-card bg-heading`,
         shadows.floating,
+        {pointerEvents: 'none'},
       ]}>
       <Icon icon={toneIcons[tone] ?? icons.info} color="white" variant="Bold" />
-      <Text variant="label" color="white" style={tw`shrink`}>
+      <Text variant="rowTitle" color="white" style={tw`shrink`}>
         {text1}
       </Text>
     </Row>
@@ -39,7 +40,6 @@ export function showToast(message, tone = 'success') {
     text1: message,
     props: {tone},
     visibilityTime: tone === 'danger' ? 6000 : 2500,
-    onPress: Toast.hide,
   });
 }
 
@@ -50,7 +50,7 @@ export function ToastHost() {
   return (
     <Toast
       config={toastConfig}
-      topOffset={insets.top + 8}
+      topOffset={insets.top + 6}
       animationConfig={{type: 'timing', duration}}
     />
   );

@@ -1,5 +1,11 @@
 import {observer} from 'mobx-react-lite';
-import {icons, MenuGroup, Screen, SectionHeader} from '../../components';
+import {
+  CardList,
+  icons,
+  MenuGroup,
+  Screen,
+  SectionHeader,
+} from '../../components';
 import {routes} from '../../constants/routes';
 import {settingsStrings as strings} from '../../constants/strings/settings';
 import {useDisclosure} from '../../hooks/useDisclosure';
@@ -30,11 +36,8 @@ export const SettingsScreen = observer(function SettingsScreen({navigation}) {
     },
   ];
 
-  return (
-    <Screen
-      title={strings.title}
-      onBack={navigation.goBack}
-      onRefresh={() => sync.syncNow()}>
+  const header = (
+    <>
       <ProfileCard onPress={() => navigation.navigate(routes.Profile)} />
       <SectionHeader title={strings.sync} />
       <SyncCard />
@@ -42,10 +45,23 @@ export const SettingsScreen = observer(function SettingsScreen({navigation}) {
       {outbox.failedItems.length > 0 && (
         <SectionHeader title={strings.failedTitle} />
       )}
-      {outbox.failedItems.map(item => (
-        <FailedItemCard key={item.id} item={item} />
-      ))}
-      <MenuGroup items={accountItems} />
+    </>
+  );
+
+  // The key stops a recycled card from keeping another item's open sheet.
+  return (
+    <Screen
+      title={strings.title}
+      onBack={navigation.goBack}
+      isScrollable={false}>
+      <CardList
+        isSeparated
+        header={header}
+        items={outbox.failedItems}
+        renderItem={item => <FailedItemCard key={item.id} item={item} />}
+        footer={<MenuGroup items={accountItems} />}
+        onRefresh={() => sync.syncNow()}
+      />
       <SignOutSheet isOpen={signOutSheet.isOpen} onClose={signOutSheet.close} />
     </Screen>
   );

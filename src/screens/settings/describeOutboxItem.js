@@ -1,6 +1,6 @@
 import {routes} from '../../constants/routes';
 import {settingsStrings as strings} from '../../constants/strings/settings';
-import {formatDateTime} from '../../domain/dates';
+import {formatShortDate, formatTime, getBusinessDate} from '../../domain/dates';
 import {formatMoney} from '../../domain/money';
 import {getErrorMessage} from '../../hooks/getErrorMessage';
 
@@ -86,10 +86,14 @@ function getCorrectionRoute({entity, status, lastError}, {session}) {
 /** Describes an unsent outbox item in the user's words, with the form that can correct it. */
 export function describeOutboxItem(item, root) {
   const {title, name} = describeRecord(item, root);
+  const date = formatShortDate(
+    getBusinessDate(item.createdAt),
+    root.clock.today,
+  );
 
   return {
     title,
-    subtitle: [name, formatDateTime(item.createdAt)]
+    subtitle: [name, `${date}, ${formatTime(item.createdAt)}`]
       .filter(Boolean)
       .join(' · '),
     reason: getReason(item),

@@ -10,6 +10,15 @@ async function recordOfflinePayment({device}) {
   await recordTestPayment(device, agreement, 12_000);
 }
 
+async function recordFailedPayment({api, device, root}) {
+  const {agreement} = await createTestSale(device);
+  api.setFault('timeout');
+  await recordTestPayment(device, agreement, 12_000);
+  while (root.outbox.failedItems.length === 0) {
+    await root.sync.requestRound();
+  }
+}
+
 async function createRejectedProduct({root}) {
   await root.products.create({name: 'R'.repeat(101), cashPricePesewas: 9000});
   await root.sync.syncNow();
@@ -37,6 +46,19 @@ test('warns about unsent items before signing out', async () => {
   expect(
     screen.getByText(/The office has not received 1 item yet/),
   ).toBeOnTheScreen();
+});
+
+test('sends a payment again that failed after 10 attempts', async () => {
+  const {api, root} = await renderScreen(routes.Settings, {
+    prepare: recordFailedPayment,
+  });
+  expect(await screen.findByText('Payment of GHS 120.00')).toBeOnTheScreen();
+  expect(screen.getByText(/did not answer after 10 tries/)).toBeOnTheScreen();
+  api.setFault(null);
+
+  await pressButton('Try again');
+
+  await waitFor(() => expect(root.outbox.unsentCount).toBe(0));
 });
 
 test('sends a rejected item once it is corrected', async () => {

@@ -10,7 +10,7 @@ import {TaskBadge} from './TaskBadge';
 import {taskTypes} from './taskTypes';
 
 export const TaskSummary = observer(function TaskSummary({task}) {
-  const {clock, users} = useStores();
+  const {clock, session, users} = useStores();
 
   return (
     <>
@@ -29,10 +29,12 @@ export const TaskSummary = observer(function TaskSummary({task}) {
         <Divider />
         <DetailRow label={strings.type} value={strings.types[task.type]} />
         <DetailRow label={strings.dueDate} value={formatDate(task.dueDate)} />
-        <DetailRow
-          label={strings.assignee}
-          value={users.getName(task.assigneeId)}
-        />
+        {session.isAdmin && (
+          <DetailRow
+            label={strings.assignee}
+            value={users.getName(task.assigneeId)}
+          />
+        )}
         <DetailRow
           label={strings.assigner}
           value={users.getName(task.createdBy)}
