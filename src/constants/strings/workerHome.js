@@ -12,7 +12,8 @@ export const workerHomeStrings = {
   noTasks: 'No tasks for today',
   noTasksDetail: 'Tasks from the office appear here.',
   toVisit: count => `${formatCount(count, 'customer')} to visit`,
-  noVisits: 'No one left to visit today',
-  due: amount => `${amount} due`,
+  allVisited: 'Today’s visits are done',
+  noVisits: 'Nothing to collect today',
+  due: amount => `${amount} still due`,
   lookAhead: 'See who is due this week',
 };

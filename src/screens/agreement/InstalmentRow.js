@@ -12,7 +12,7 @@ const STATUS_BADGES = {
 
 function describeAmount({status, amountPaidPesewas, amountDuePesewas}) {
   const amountDue = formatAmount(amountDuePesewas);
-  if (status === 'pending') {
+  if (amountPaidPesewas === 0) {
     return amountDue;
   }
   return status === 'paid'

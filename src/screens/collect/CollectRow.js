@@ -1,7 +1,9 @@
 import {memo} from 'react';
-import {Amount, Badge, icons, ListRow} from '../../components';
+import {Pressable} from 'react-native';
+import {Amount, Badge, icons, Row, Text} from '../../components';
 import {collectStrings as strings} from '../../constants/strings/collect';
 import {interactionStrings} from '../../constants/strings/interactions';
+import {tw} from '../../constants/theme';
 import {formatShortDate} from '../../domain/dates';
 import {formatPhone} from '../../domain/phone';
 import {CallButton} from '../shared/CallButton';
@@ -43,20 +45,30 @@ export const CollectRow = memo(function CollectRow({
   ...entry
 }) {
   return (
-    <ListRow
-      title={customer.fullName}
-      subtitle={customer.addressText || formatPhone(customer.phone)}
-      footer={
-        <>
+    <Row gap={0} style={tw`pr-3`}>
+      <Pressable
+        role="button"
+        onPress={() => onSelect({...entry, customer})}
+        style={({pressed}) =>
+          tw.style('flex-1 gap-0.5 py-2.5 pl-4 pr-2', pressed && 'bg-divider')
+        }>
+        <Row gap={2} style={tw`items-start`}>
+          <Text variant="rowTitle" numberOfLines={2} style={tw`flex-1`}>
+            {customer.fullName}
+          </Text>
+          <Amount pesewas={entry.amountPesewas} />
+        </Row>
+        <Text variant="secondary" numberOfLines={2}>
+          {customer.addressText || formatPhone(customer.phone)}
+        </Text>
+        <Row gap={1} style={tw`flex-wrap mt-0.5`}>
           <Badge {...getReasonBadge(entry, today)} />
           {entry.outcome && entry.date === today && (
             <Badge {...getOutcomeBadge(entry)} />
           )}
-        </>
-      }
-      value={<Amount pesewas={entry.amountPesewas} />}
-      trailing={<CallButton customer={customer} />}
-      onPress={() => onSelect({...entry, customer})}
-    />
+        </Row>
+      </Pressable>
+      <CallButton customer={customer} />
+    </Row>
   );
 });

@@ -2,6 +2,7 @@ import {observer} from 'mobx-react-lite';
 import {useCallback, useState} from 'react';
 import {
   CardList,
+  CardSkeleton,
   ChipGroup,
   EmptyState,
   IconButton,
@@ -131,11 +132,15 @@ export const CollectScreen = observer(function CollectScreen() {
             {list.customerCount > 0 && !isSearching && (
               <ProgressCard list={list} />
             )}
-            <ChipGroup
-              options={listFilterOptions(list)}
-              value={filter}
-              onChange={setFilter}
-            />
+            {sync.hasRecords ? (
+              <ChipGroup
+                options={listFilterOptions(list)}
+                value={filter}
+                onChange={setFilter}
+              />
+            ) : (
+              <CardSkeleton height={110} />
+            )}
           </>
         }
       />

@@ -1,18 +1,22 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {
+  Amount,
   AmountCard,
   Button,
+  Card,
   CardList,
+  CardSkeleton,
   Columns,
   EmptyState,
   icons,
   ListSkeleton,
   Screen,
   SegmentedControl,
-  StatCard,
+  Text,
 } from '../../components';
 import {myCashStrings as strings} from '../../constants/strings/myCash';
+import {tw} from '../../constants/theme';
 import {formatAmount} from '../../domain/money';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useStores} from '../../hooks/useStores';
@@ -24,21 +28,32 @@ import {HandoverSheet} from './HandoverSheet';
 
 const TABS = createOptions(strings.tabs);
 
-function TodayTotals({totals}) {
-  const describeDeposits = pesewas =>
-    pesewas > 0 ? strings.withDeposits(formatAmount(pesewas)) : undefined;
+function TotalCard({label, paymentsPesewas, depositsPesewas}) {
+  return (
+    <Card style={tw`grow gap-0.5 px-3`}>
+      <Text variant="secondary">{label}</Text>
+      <Amount pesewas={paymentsPesewas + depositsPesewas} size="stat" />
+      {depositsPesewas > 0 && (
+        <Text variant="caption">
+          {strings.withDeposits(formatAmount(depositsPesewas))}
+        </Text>
+      )}
+    </Card>
+  );
+}
 
+function TodayTotals({totals}) {
   return (
     <Columns>
-      <StatCard
+      <TotalCard
         label={strings.cashToday}
-        pesewas={totals.cashPesewas + totals.cashDepositsPesewas}
-        caption={describeDeposits(totals.cashDepositsPesewas)}
+        paymentsPesewas={totals.cashPesewas}
+        depositsPesewas={totals.cashDepositsPesewas}
       />
-      <StatCard
+      <TotalCard
         label={strings.momoToday}
-        pesewas={totals.momoPesewas + totals.momoDepositsPesewas}
-        caption={describeDeposits(totals.momoDepositsPesewas)}
+        paymentsPesewas={totals.momoPesewas}
+        depositsPesewas={totals.momoDepositsPesewas}
       />
     </Columns>
   );
@@ -60,6 +75,15 @@ export const MyCashScreen = observer(function MyCashScreen({navigation}) {
           renderItem: item => <CollectionRow payment={item} />,
         };
 
+  if (!sync.hasHistory) {
+    return (
+      <Screen title={strings.title} onBack={navigation.goBack}>
+        <SyncBanner />
+        <CardSkeleton height={132} />
+        <ListSkeleton rowCount={3} />
+      </Screen>
+    );
+  }
   return (
     <Screen
       title={strings.title}
@@ -69,13 +93,7 @@ export const MyCashScreen = observer(function MyCashScreen({navigation}) {
       <CardList
         {...listProps}
         onRefresh={() => sync.syncNow()}
-        emptyState={
-          sync.hasRecords ? (
-            <EmptyState icon={icons.cash} {...strings.empty[tab]} />
-          ) : (
-            <ListSkeleton rowCount={3} />
-          )
-        }
+        emptyState={<EmptyState icon={icons.cash} {...strings.empty[tab]} />}
         header={
           <>
             <SyncBanner />

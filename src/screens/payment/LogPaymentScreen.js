@@ -35,9 +35,12 @@ export const LogPaymentScreen = observer(function LogPaymentScreen({
   const [{agreementId, customerId}, setSelection] = useState(() => {
     const initialId =
       correction.item?.payload.agreementId ?? params.agreementId;
-    return initialId
-      ? {agreementId: initialId}
-      : selectCustomer(agreements, params.customerId);
+    if (initialId) {
+      return {agreementId: initialId};
+    }
+    return params.customerId
+      ? selectCustomer(agreements, params.customerId)
+      : {};
   });
   const handleCustomerSelect = useCallback(
     customer => setSelection(selectCustomer(agreements, customer.id)),

@@ -146,6 +146,18 @@ describe('asking again', () => {
   });
 });
 
+test('asks who is paying when opened without a customer', async () => {
+  await renderScreen(routes.LogPayment, {
+    prepare: async device => void (await createTestSale(device)),
+  });
+
+  await pressButton(/Akosua Boateng/);
+
+  expect(
+    screen.getByRole('button', {name: 'Balance 1,200.00'}),
+  ).toBeOnTheScreen();
+});
+
 test('asks which agreement when the customer has two', async () => {
   await renderScreen(routes.LogPayment, {
     prepare: async device => {

@@ -8,7 +8,7 @@ import {useStores} from '../../hooks/useStores';
 import {CustomerPhoto} from '../customers/CustomerPhoto';
 import {CallButton} from '../shared/CallButton';
 
-const LONG_NAME_LENGTH = 16;
+const LONG_NAME_LENGTH = 20;
 
 export const CustomerHeader = observer(function CustomerHeader({customer}) {
   const {photos} = useStores();
@@ -22,7 +22,8 @@ export const CustomerHeader = observer(function CustomerHeader({customer}) {
     <Row>
       <CustomerPhoto name={fullName} uri={photos.getUri(customer)} />
       <View style={tw`flex-1`}>
-        <Text variant={fullName.length > LONG_NAME_LENGTH ? 'figure' : 'title'}>
+        <Text
+          variant={fullName.length > LONG_NAME_LENGTH ? 'section' : 'title'}>
           {fullName}
         </Text>
         <Text variant="secondary">{formatPhone(phone)}</Text>

@@ -39,14 +39,14 @@ export function SchedulePreview({form}) {
 
   return (
     <Card style={tw`gap-2.5`}>
-      <Row isSpread>
-        <View style={tw`flex-1`}>
+      <Row isSpread gap={2} style={tw`flex-wrap`}>
+        <View>
           <Text variant="secondary">
             {strings.plan(instalments.length, terms.frequency)}
           </Text>
           <Amount pesewas={instalmentPesewas} size="title" />
         </View>
-        <View style={tw`items-end`}>
+        <View style={tw`grow items-end`}>
           <Text variant="secondary">{strings.totalPayable}</Text>
           <Amount pesewas={totalPayablePesewas} />
         </View>

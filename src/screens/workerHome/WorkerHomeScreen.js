@@ -3,6 +3,7 @@ import {
   AmountCard,
   Avatar,
   Card,
+  CardSkeleton,
   icons,
   IconTile,
   ListRow,
@@ -67,23 +68,27 @@ const TaskCard = observer(function TaskCard() {
   );
 });
 
+function describeVisits({unvisitedCustomerCount, duePesewas}) {
+  if (duePesewas === 0) {
+    return {title: strings.noVisits, subtitle: strings.lookAhead};
+  }
+  return {
+    title:
+      unvisitedCustomerCount > 0
+        ? strings.toVisit(unvisitedCustomerCount)
+        : strings.allVisited,
+    subtitle: strings.due(formatMoney(duePesewas)),
+  };
+}
+
 const VisitsCard = observer(function VisitsCard({onPress}) {
-  const {unvisitedCustomerCount, duePesewas} = useCollectList();
+  const list = useCollectList();
 
   return (
     <Card isList>
       <ListRow
         leading={<IconTile icon={icons.collect} tone="info" />}
-        title={
-          unvisitedCustomerCount > 0
-            ? strings.toVisit(unvisitedCustomerCount)
-            : strings.noVisits
-        }
-        subtitle={
-          duePesewas > 0
-            ? strings.due(formatMoney(duePesewas))
-            : strings.lookAhead
-        }
+        {...describeVisits(list)}
         hasChevron
         onPress={onPress}
       />
@@ -113,15 +118,19 @@ export const WorkerHomeScreen = observer(function WorkerHomeScreen({
         </ScalePressable>
       }>
       <SyncBanner />
-      <AmountCard
-        label={strings.collectedToday}
-        pesewas={collectedPesewas}
-        tags={[
-          strings.paymentCount(paymentCount),
-          strings.cashInHand(formatAmount(cash.heldPesewas)),
-        ]}
-        onPress={() => navigation.navigate(routes.MyCash)}
-      />
+      {sync.hasHistory ? (
+        <AmountCard
+          label={strings.collectedToday}
+          pesewas={collectedPesewas}
+          tags={[
+            strings.paymentCount(paymentCount),
+            strings.cashInHand(formatAmount(cash.heldPesewas)),
+          ]}
+          onPress={() => navigation.navigate(routes.MyCash)}
+        />
+      ) : (
+        <CardSkeleton height={132} />
+      )}
       <ShortcutTiles
         items={SHORTCUTS.map(({routeName, ...tile}) => ({
           ...tile,
