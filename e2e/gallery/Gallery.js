@@ -22,7 +22,7 @@ function getScreenParams({customerId, agreementId, paymentId, taskId, userId}) {
     TaskDetail: {taskId},
     WorkerDetail: {userId},
     PaymentList: {title: 'This week', from: addDaysToDate(to, -6), to},
-    AgreementList: {filter: 'active'},
+    AgreementList: {filter: 'open'},
   };
 }
 
@@ -105,6 +105,12 @@ export class Gallery {
         yield this.#showScreen(name, params);
       }
     }
+  }
+
+  /** Shows each screen once, so that the app has figures to keep offline. */
+  async loadScreens() {
+    const screens = this.visitScreens();
+    while (!(await screens.next()).done) {}
   }
 
   findRecordIds() {

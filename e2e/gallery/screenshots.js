@@ -123,6 +123,7 @@ for (const [role, login] of Object.entries(demoLogins)) {
 
   test(`offline and unsynced: ${role}`, async ({openDevice}) => {
     const gallery = await openSyncedGallery(await openDevice(), login);
+    await gallery.loadScreens();
     await gallery.device.goOffline();
     await captureScreens(gallery, `offline/${role}`);
     await recordUnsyncedChanges(gallery);
