@@ -25,7 +25,6 @@ import DocumentUpload from 'iconsax-react-nativejs/dist/esm/DocumentUpload';
 import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
 import Eye from 'iconsax-react-nativejs/dist/esm/Eye';
 import EyeSlash from 'iconsax-react-nativejs/dist/esm/EyeSlash';
-import Filter from 'iconsax-react-nativejs/dist/esm/Filter';
 import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
 import Home2 from 'iconsax-react-nativejs/dist/esm/Home2';
 import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
@@ -50,7 +49,6 @@ import ShoppingBag from 'iconsax-react-nativejs/dist/esm/ShoppingBag';
 import Sms from 'iconsax-react-nativejs/dist/esm/Sms';
 import TaskSquare from 'iconsax-react-nativejs/dist/esm/TaskSquare';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
-import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
 import TruckFast from 'iconsax-react-nativejs/dist/esm/TruckFast';
 import User from 'iconsax-react-nativejs/dist/esm/User';
 import UserAdd from 'iconsax-react-nativejs/dist/esm/UserAdd';
@@ -81,7 +79,6 @@ export const icons = {
   edit: Edit2,
   eye: Eye,
   eyeOff: EyeSlash,
-  filter: Filter,
   firm: Shop,
   home: Home2,
   info: InfoCircle,
@@ -108,7 +105,6 @@ export const icons = {
   success: TickCircle,
   syncing: CloudChange,
   tasks: TaskSquare,
-  trash: Trash,
   upload: DocumentUpload,
   user: User,
   visit: Location,

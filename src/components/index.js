@@ -11,7 +11,6 @@ export {SegmentedControl} from './controls/SegmentedControl';
 export {AmountCard} from './display/AmountCard';
 export {Avatar} from './display/Avatar';
 export {Badge} from './display/Badge';
-export {CountBadge} from './display/CountBadge';
 export {IconTile} from './display/IconTile';
 export {ProgressBar} from './display/ProgressBar';
 export {ShortcutTiles} from './display/ShortcutTiles';

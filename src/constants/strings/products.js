@@ -10,11 +10,11 @@ export const productStrings = {
   noMarkup: 'No markup',
   empty: {
     active: {
-      title: 'No products on sale',
+      title: 'No products on sale.',
       message: 'Add what your firm sells, so that workers can record a sale.',
     },
     archived: {
-      title: 'No archived products',
+      title: 'No archived products.',
       message: 'Archive a product when you stop selling it.',
     },
   },

@@ -18,6 +18,8 @@ export const syncStrings = {
     count > 0 ? `Syncing ${formatItemCount(count)}…` : 'Syncing…',
   firstSync: 'Downloading your firm’s records…',
   firstSyncHistory: 'Ready to use. Downloading older payments…',
+  firstSyncStopped: 'Your records have not downloaded yet',
+  tryNow: 'Try now',
   firstSyncProgress: 'Download progress',
   failed: count => `${formatItemCount(count)} could not be sent.`,
   viewFailed: 'View',

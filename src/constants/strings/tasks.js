@@ -21,7 +21,7 @@ export const taskStrings = {
   daysLate: count => (count === 1 ? '1 day late' : `${count} days late`),
   tomorrow: 'Tomorrow',
   quoteNote: note => `“${note}”`,
-  emptyTitle: 'No tasks yet',
+  emptyTitle: 'No tasks yet.',
   emptyAdmin:
     'Give a worker a collection, visit or delivery, and see when it is done.',
   emptyWorker: 'Tasks from the office will appear here.',

@@ -16,6 +16,7 @@ import {useAppForm} from '../../hooks/useAppForm';
 import {useRecordEditor} from '../../hooks/useRecordEditor';
 import {useStores} from '../../hooks/useStores';
 import {DiscardGuard, FormFooter} from '../shared';
+import {RejectionNotice} from '../shared/RejectionNotice';
 import {ArchiveButton} from './ArchiveButton';
 import {PricePreview} from './PricePreview';
 
@@ -66,6 +67,7 @@ export const ProductFormScreen = observer(function ProductFormScreen({
           message={strings.archivedNotice}
         />
       )}
+      <RejectionNotice recordId={product?.id} />
       <TextField
         form={form}
         name="name"

@@ -6,7 +6,6 @@ import {
   ChipGroup,
   EmptyState,
   icons,
-  ListSkeleton,
   NoResults,
   Row,
   Screen,
@@ -18,7 +17,7 @@ import {productStrings as strings} from '../../constants/strings/products';
 import {tw} from '../../constants/theme';
 import {searchRecords} from '../../domain/search';
 import {useStores} from '../../hooks/useStores';
-import {SyncBanner} from '../shared';
+import {FirstSyncState, SyncBanner} from '../shared';
 import {ProductRow} from './ProductRow';
 
 const filterOptions = Object.entries(strings.filters).map(([value, label]) => ({
@@ -34,7 +33,7 @@ export const ProductsScreen = observer(function ProductsScreen({navigation}) {
 
   function renderEmptyState() {
     if (!sync.hasRecords) {
-      return <ListSkeleton />;
+      return <FirstSyncState />;
     }
     if (query) {
       return <NoResults query={query} onClear={() => setQuery('')} />;

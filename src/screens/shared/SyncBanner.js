@@ -45,6 +45,8 @@ const StatusNotice = observer(function StatusNotice() {
       tone="warning"
       icon={icons.offline}
       message={strings[status](outbox.pendingCount)}
+      actionLabel={sync.isOnline && sync.hasRecords && strings.tryNow}
+      onAction={() => sync.syncNow()}
     />
   );
 });

@@ -1,5 +1,6 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {renderScreen} from '../../../dev/renderScreen';
+import {pressButton} from '../../../dev/testing/screenActions';
 import {routes} from '../../constants/routes';
 
 const createCustomer = root =>
@@ -28,6 +29,19 @@ test.each([
   await act(() => root.sync.syncNow());
 
   expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+test('clears the warning when Try now reaches the server', async () => {
+  const {api, root} = await renderScreen(routes.Tasks);
+  api.setFault(500);
+  await act(() => root.sync.syncNow());
+  api.setFault(null);
+
+  await pressButton('Try now');
+
+  await waitFor(() =>
+    expect(screen.queryByText(/cannot be reached/)).toBeNull(),
+  );
 });
 
 test('asks the user to correct a wrong clock', async () => {

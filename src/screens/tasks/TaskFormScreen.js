@@ -17,6 +17,7 @@ import {useDisclosure} from '../../hooks/useDisclosure';
 import {useRecordEditor} from '../../hooks/useRecordEditor';
 import {useStores} from '../../hooks/useStores';
 import {CustomerSheet, DateField, DiscardGuard, FormFooter} from '../shared';
+import {RejectionNotice} from '../shared/RejectionNotice';
 
 const typeOptions = Object.entries(strings.types).map(([value, label]) => ({
   value,
@@ -97,6 +98,7 @@ export const TaskFormScreen = observer(function TaskFormScreen({
       footer={
         <FormFooter form={form} label={task ? strings.save : strings.assign} />
       }>
+      <RejectionNotice recordId={task?.id} />
       <TextField
         form={form}
         name="title"

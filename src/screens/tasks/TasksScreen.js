@@ -6,7 +6,6 @@ import {
   ChipGroup,
   EmptyState,
   icons,
-  ListSkeleton,
   NoResults,
   Screen,
 } from '../../components';
@@ -14,7 +13,7 @@ import {routes} from '../../constants/routes';
 import {taskStrings as strings} from '../../constants/strings/tasks';
 import {groupTasks} from '../../domain/tasks';
 import {useStores} from '../../hooks/useStores';
-import {SyncBanner} from '../shared';
+import {FirstSyncState, SyncBanner} from '../shared';
 import {TaskRow} from './TaskRow';
 
 function filterTasks(tasks, status) {
@@ -42,7 +41,7 @@ export const TasksScreen = observer(function TasksScreen({navigation}) {
 
   function renderEmptyState() {
     if (!sync.hasRecords) {
-      return <ListSkeleton />;
+      return <FirstSyncState />;
     }
     if (hasTasks) {
       return <NoResults onClear={() => setStatus('all')} />;
