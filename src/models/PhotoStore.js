@@ -66,12 +66,15 @@ export class PhotoStore {
   }
 
   async #uploadWhileIdle() {
-    const {database, outbox} = this.#account;
-    const findNextPhoto = () =>
-      this.#getQueue().find(({customerId}) =>
-        database.collections.customers.getById(customerId),
+    const {database, outbox, sync} = this.#account;
+    // A photo waits for its customer. That of a discarded customer gets a 404 and leaves the queue.
+    const isCustomerUnsent = ({customerId}) =>
+      outbox.items.some(
+        item => item.recordId === customerId && item.op === 'create',
       );
-    while (outbox.pendingCount === 0 && findNextPhoto()) {
+    const findNextPhoto = () =>
+      this.#getQueue().find(photo => !isCustomerUnsent(photo));
+    while (sync.hasHistory && outbox.pendingCount === 0 && findNextPhoto()) {
       const photo = findNextPhoto();
       await this.#sendPhoto(photo);
       await database.commit(({photoQueue}) => ({
@@ -90,7 +93,10 @@ export class PhotoStore {
       const bytes = await this.#files.readBytes(this.#getUnsentPath(photo));
       await uploadPhoto(this.#account.client, photo, bytes);
     } catch (error) {
-      if (!PERMANENT_REFUSAL_STATUSES.includes(error.status)) {
+      const isOrphan =
+        error.status === 404 &&
+        !this.#account.customers.getById(photo.customerId);
+      if (!isOrphan && !PERMANENT_REFUSAL_STATUSES.includes(error.status)) {
         throw error;
       }
     }

@@ -70,6 +70,22 @@ test('keeps a photo queued while the object store is unavailable', async () => {
   expect(photos.pendingCount).toBe(1);
 });
 
+test("holds a refused customer's photo, and drops it when the customer is discarded", async () => {
+  const {customers, outbox} = worker.root;
+  api.stubRoute(UPLOAD_ROUTE, () => {
+    throw new Refusal(404, 'not_found');
+  });
+  customer = await customers.create({fullName: 'Yaw Darko', phone: '024'});
+  await attachPhoto();
+  await syncWithPhotos();
+  expect(photos.pendingCount).toBe(1);
+
+  await outbox.discard(outbox.items[0].id);
+  await syncWithPhotos();
+
+  expect(photos.pendingCount).toBe(0);
+});
+
 test('shows an unsent photo after a restart', async () => {
   await attachPhoto();
   const expected = photos.getUri(customer);

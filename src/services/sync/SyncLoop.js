@@ -59,7 +59,8 @@ export class SyncLoop {
         .then(() => null, classifyError);
       this.#failureCount = error ? this.#failureCount + 1 : 0;
       runInAction(() => {
-        this.state.error = error;
+        // A request that the loss of the network ended says nothing of the next connection.
+        this.state.error = this.#options.isOnline() ? error : null;
       });
     }
     this.#run = null;
