@@ -77,9 +77,7 @@ test('reopened offline, Admin Home shows the last figures and their time', async
   await office.goOffline();
   await office.reopenApp();
 
-  await expect(
-    office.getText(/These figures are from today, \d\d:\d\d/),
-  ).toBeVisible();
+  await expect(office.getText(/Last updated: Today, \d\d:\d\d/)).toBeVisible();
   await expect(office.getButton('Collected today')).toContainText('GHS 300.00');
 });
 

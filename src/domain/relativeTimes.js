@@ -22,11 +22,10 @@ export function formatDayTitle(date, today) {
   );
 }
 
-/** @type {(time: string, today: string) => string} For example `today, 08:15` or `13 Feb, 16:02`. */
+/** @type {(time: string, today: string) => string} For example `Today, 08:15` or `13 Feb, 16:02`. */
 export function formatMoment(time, today) {
   const date = getBusinessDate(time);
-  const day =
-    getDayName(date, today)?.toLowerCase() ?? formatShortDate(date, today);
+  const day = getDayName(date, today) ?? formatShortDate(date, today);
   return `${day}, ${formatTime(time)}`;
 }
 

@@ -40,7 +40,7 @@ export function ChartCard({
       ) : (
         <View
           testID="chart-frame"
-          style={[tw`-mx-2.5 -mb-2`, {height: CHART_HEIGHT}]}
+          style={[tw`-ml-1.5 -mr-2.5 -mb-2`, {height: CHART_HEIGHT}]}
           onLayout={event => setWidth(event.nativeEvent.layout.width)}>
           {width > 0 && renderChart(width)}
         </View>

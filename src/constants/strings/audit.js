@@ -46,7 +46,7 @@ export const auditStrings = {
     kind: reviewStrings.kinds,
 
     outcome: cancelStrings.outcomes,
-    resolution: {accept: 'Accepted', refunded: 'Refunded', void: 'Voided'},
+    resolution: {accept: 'Kept', refunded: 'Refunded', void: 'Voided'},
     role: officeStrings.roles,
     status: officeStrings.userStatuses,
   },

@@ -4,8 +4,9 @@ export const cashStrings = {
   title: 'Cash',
   totalHeld: 'Cash held by agents',
   heldBy: name => `Cash held by ${name}`,
-  momoToday: 'Mobile money today',
-  momoThisMonth: 'Mobile money this month',
+  momo: 'Mobile money',
+  today: 'Today',
+  thisMonth: 'This month',
   unconfirmed: 'Waiting to be counted',
   waitingCount: count =>
     count > 0
@@ -17,7 +18,7 @@ export const cashStrings = {
   noHandoversMessage:
     'When an agent declares cash in Kakra, you count it and confirm here.',
   count: 'Count',
-  
+
   confirmTitle: 'Confirm handover',
   confirmMessage: (name, amount) =>
     `${name} declared ${amount}. Count the cash and enter what you received.`,

@@ -7,15 +7,15 @@ export const importStrings = {
   steps: [
     {
       title: 'One row for each agreement',
-      subtitle: 'Use your own sheet or start from the template.',
+      subtitle: 'Your own sheet, or our template',
     },
     {
       title: 'Kakra checks the file',
-      subtitle: 'You see the totals and any problems first.',
+      subtitle: 'See totals and problems first',
     },
     {
       title: 'You confirm the import',
-      subtitle: 'Missing customers and products are added.',
+      subtitle: 'Customers and products come too',
     },
   ],
   paperBook:
@@ -29,7 +29,7 @@ export const importStrings = {
   keepOpen: 'Keep Kakra open. Nothing is saved unless every row is.',
   tooLarge:
     'This file is too large. Split it into files of up to 10 MB and 10,000 rows.',
-  ready: 'The file is ready. Nothing has been saved yet.',
+  ready: 'Ready to import. Nothing is saved yet.',
   nothingNew: 'Every agreement in this file is already in Kakra.',
   problems: count =>
     `${formatCount(count, 'problem')} found. Nothing was imported. Fix the file and choose it again.`,

@@ -3,9 +3,8 @@ import {formatCount} from './counts';
 export const officeStrings = {
   agent: 'Agent',
   allAgents: 'All agents',
-  offlineFigures: moment =>
-    `You are offline. These figures are from ${moment}.`,
-  staleFigures: moment => `Could not update. These figures are from ${moment}.`,
+  offlineFigures: moment => `You are offline. Last updated: ${moment}.`,
+  staleFigures: moment => `Could not update. Last updated: ${moment}.`,
   offlineTitle: 'You are offline',
   offlineMessage: 'This will load when you are back online.',
   showOlder: 'Show older',

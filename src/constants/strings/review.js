@@ -60,13 +60,14 @@ export const reviewStrings = {
   resolutions: {
     accept: {
       label: 'Accept',
-      outcome: 'Accepted',
+      outcome: 'Kept',
       effect: 'The payment stays as it is.',
     },
     refunded: {
       label: 'Refunded',
       outcome: 'Refunded',
-      effect: 'Records that the office handed the money back. Balances and the agent’s cash held do not change.',
+      effect:
+        'Records that the office handed the money back. Balances and the agent’s cash held do not change.',
     },
     void: {
       label: 'Void',
@@ -75,6 +76,8 @@ export const reviewStrings = {
         'The payment stops counting and the balance goes back up. This cannot be undone.',
     },
   },
+  // “Accept” could be read as accepting the worker's request to void.
+  declineVoid: 'Keep payment',
   unappliedEffects: {
     accept: 'The record is added to your books and counts from now on.',
     void: 'The record is left out of your books. This cannot be undone.',
@@ -84,6 +87,5 @@ export const reviewStrings = {
   noteRequired: 'Say why, in a few words.',
   confirm: 'Save decision',
   resolved: 'Decision saved',
-  resolvedBy: (outcome, name, moment) =>
-    name ? `${outcome} by ${name}, ${moment}` : `${outcome} ${moment}`,
+  resolvedBy: (outcome, name) => (name ? `${outcome} by ${name}` : outcome),
 };

@@ -45,8 +45,8 @@ export const accessStrings = {
     action: 'Issue a reset code',
     detail: 'For a forgotten password',
     title: 'Password reset code',
-    message: (name, moment) =>
-      `${name} taps “Forgot password?” on the sign-in screen and enters this code. It works once, until ${moment}.`,
+    message: (name, time) =>
+      `${name} taps “Forgot password?” on the sign-in screen and enters this code. It works once, until ${time}.`,
     shareMessage: (code, login) =>
       `Your Kakra reset code is ${code}. In the app, tap "Forgot password?" and enter it with ${login} and a new password.`,
   },
@@ -110,7 +110,7 @@ export const inviteStrings = {
   create: 'Create invite',
   readyTitle: 'Invite ready',
   instructions: (login, date) =>
-    `In Kakra, ${login} taps “I have an invite code” and enters this. It works once, until ${date}.`,
+    `For ${login}. They tap “I have an invite code” in Kakra and enter it by ${date}.`,
   shareMessage: (firmName, code, login, date) =>
     `Join ${firmName} on Kakra. Open the app, tap "I have an invite code" and enter ${code} by ${date}. After that, sign in with ${login}.`,
   pending: 'Waiting to join',

@@ -15,7 +15,7 @@ export class Query {
   queuedRefresh = null;
 
   /**
-   * @param {{cache: object, clock: object}} context
+   * @param {{cache: object, clock: object, sync: object}} context
    * @param {(cursor?: string) => Promise<object>} fetchData
    * @param {string | null} cacheKey Where the response is kept for offline use.
    */
@@ -29,6 +29,13 @@ export class Query {
       fetchedAt: observable,
       setState: action,
     });
+  }
+
+  /** True while `data` is shown but cannot be brought up to date. */
+  get isStale() {
+    return (
+      this.data !== null && (this.error !== null || !this.context.sync.isOnline)
+    );
   }
 
   /**

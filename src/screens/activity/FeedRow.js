@@ -19,7 +19,7 @@ function getTile({type, method, kind, isVoided, reviewKind}) {
   }
   return {
     sale: {icon: icons.sale, tone: 'info'},
-    payment: METHOD_TILES[method],
+    payment: {...METHOD_TILES[method], tone: 'success'},
     interaction: {icon: KIND_ICONS[kind], tone: 'indigo'},
   }[type];
 }

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {Amount, Card, ListRow} from '../../components';
+import {StatCard} from '../../components';
 import {routes} from '../../constants/routes';
 import {adminHomeStrings as strings} from '../../constants/strings/adminHome';
 import {CollectionsChart} from './CollectionsChart';
@@ -12,18 +12,13 @@ export function Trends({analytics, range, agentId, today}) {
 
   return (
     <>
-      <Card isList>
-        <ListRow
-          title={title}
-          value={
-            <Amount pesewas={analytics.collectedInPeriodPesewas} hasCurrency />
-          }
-          hasChevron
-          onPress={() =>
-            navigation.navigate(routes.PaymentList, {...range, title, agentId})
-          }
-        />
-      </Card>
+      <StatCard
+        label={title}
+        pesewas={analytics.collectedInPeriodPesewas}
+        onPress={() =>
+          navigation.navigate(routes.PaymentList, {...range, title, agentId})
+        }
+      />
       <CollectionsChart
         weeks={analytics.weeklyCollections}
         range={range}

@@ -1,5 +1,6 @@
 import {observer} from 'mobx-react-lite';
-import {Amount, Avatar, Checkbox, ListRow} from '../../components';
+import {View} from 'react-native';
+import {Amount, Avatar, Checkbox, ListRow, Text} from '../../components';
 import {agreementListStrings as strings} from '../../constants/strings/agreementList';
 import {useStores} from '../../hooks/useStores';
 
@@ -25,7 +26,16 @@ export const AgreementListRow = observer(function AgreementListRow({
         )
       }
       title={customerName}
-      subtitle={`${agreement.productName} · ${users.getName(agreement.collectorId)}`}
+      subtitle={
+        <View>
+          <Text variant="secondary" numberOfLines={1}>
+            {agreement.productName}
+          </Text>
+          <Text variant="caption" numberOfLines={1}>
+            {users.getName(agreement.collectorId)}
+          </Text>
+        </View>
+      }
       value={<Amount pesewas={balancePesewas} />}
       caption={daysLate > 0 ? strings.daysLate(daysLate) : strings.upToDate}
       captionColor={daysLate > 0 ? lateColor : undefined}

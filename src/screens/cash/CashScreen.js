@@ -2,14 +2,13 @@ import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {
   AmountCard,
-  Card,
   CardList,
   CardSkeleton,
-  DetailRow,
-  Amount,
+  Columns,
   EmptyState,
   icons,
   Screen,
+  StatCard,
 } from '../../components';
 import {cashStrings as strings} from '../../constants/strings/cash';
 import {sumAmounts} from '../../domain/money';
@@ -31,16 +30,18 @@ function CashTotals({balances, label, tag}) {
         pesewas={sumField('cashHeldPesewas')}
         tags={[tag]}
       />
-      <Card>
-        <DetailRow
-          label={strings.momoToday}
-          value={<Amount pesewas={sumField('momoTodayPesewas')} />}
+      <Columns>
+        <StatCard
+          label={strings.momo}
+          pesewas={sumField('momoTodayPesewas')}
+          caption={strings.today}
         />
-        <DetailRow
-          label={strings.momoThisMonth}
-          value={<Amount pesewas={sumField('momoThisMonthPesewas')} />}
+        <StatCard
+          label={strings.momo}
+          pesewas={sumField('momoThisMonthPesewas')}
+          caption={strings.thisMonth}
         />
-      </Card>
+      </Columns>
     </>
   );
 }

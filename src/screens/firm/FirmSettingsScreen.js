@@ -76,6 +76,7 @@ export function FirmSettingsScreen({navigation}) {
       <TextField
         form={form}
         name="noticeText"
+        numberOfLines={7}
         label={strings.noticeText}
         hint={strings.noticeTextHint}
         isMultiline

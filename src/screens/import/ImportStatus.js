@@ -19,8 +19,10 @@ import {ImportTotals} from './ImportTotals';
 
 // The server words its refusal of a file for the Admin, naming the cause.
 function describeError(error) {
-  if (error.code === 'unreadable_file' || error.field === 'file') {return error.message;}
-return error.code === 'too_large' ? strings.tooLarge : getErrorMessage(error);
+  if (error.code === 'unreadable_file' || error.field === 'file') {
+    return error.message;
+  }
+  return error.code === 'too_large' ? strings.tooLarge : getErrorMessage(error);
 }
 
 function Progress({stage, uploadFraction}) {

@@ -12,6 +12,16 @@ import {resolutionSchema} from '../../domain/schemas/office';
 import {useAppForm} from '../../hooks/useAppForm';
 import {useStores} from '../../hooks/useStores';
 
+function listResolutionOptions(review) {
+  return listResolutions(review).map(value => ({
+    value,
+    label:
+      review.kind === 'void_requested' && value === 'accept'
+        ? strings.declineVoid
+        : strings.resolutions[value].label,
+  }));
+}
+
 export function ResolveSheet({review, onClose}) {
   const {office} = useStores();
   const form = useAppForm({
@@ -45,10 +55,7 @@ export function ResolveSheet({review, onClose}) {
         name="resolution"
         label={strings.decision}
         hint={resolution && explainResolution(review, resolution)}
-        options={listResolutions(review).map(value => ({
-          value,
-          label: strings.resolutions[value].label,
-        }))}
+        options={listResolutionOptions(review)}
       />
       <TextField
         form={form}

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo} from 'react';
+import {observer} from 'mobx-react-lite';
 import {View} from 'react-native';
 import {
   Amount,
@@ -26,14 +26,21 @@ function Decision({review, today}) {
   return (
     <View style={tw`p-3 gap-0.5 rounded-button bg-page`}>
       <Text variant="label">
-        {strings.resolvedBy(outcome, review.resolvedByName, moment)}
+        {strings.resolvedBy(outcome, review.resolvedByName)}
       </Text>
-      <Text variant="secondary">{review.resolutionNote}</Text>
+      {Boolean(review.resolutionNote) && (
+        <Text variant="secondary">{review.resolutionNote}</Text>
+      )}
+      <Text variant="caption">{moment}</Text>
     </View>
   );
 }
 
-export const ReviewCard = memo(function ReviewCard({review, today, onResolve}) {
+export const ReviewCard = observer(function ReviewCard({
+  review,
+  today,
+  onResolve,
+}) {
   const navigation = useNavigation();
   const {agreements} = useStores();
   const {agreementId, amountPesewas, resolution} = review;

@@ -24,10 +24,12 @@ export const QueryList = observer(function QueryList({
     <CardList
       {...listProps}
       header={
-        <>
-          <StaleNotice query={query} />
-          {header}
-        </>
+        (query.isStale || header) && (
+          <>
+            <StaleNotice query={query} />
+            {header}
+          </>
+        )
       }
       footer={moreButton || footer}
       emptyState={

@@ -38,7 +38,7 @@ export const QueryPlaceholder = observer(function QueryPlaceholder({
 export const StaleNotice = observer(function StaleNotice({query, children}) {
   const {sync, clock} = useStores();
 
-  if (!query.data || (sync.isOnline && !query.error)) {
+  if (!query.isStale) {
     return children;
   }
   const moment = formatMoment(query.fetchedAt, clock.today);

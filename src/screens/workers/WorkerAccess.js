@@ -8,7 +8,7 @@ import {
   showToast,
 } from '../../components';
 import {accessStrings as strings} from '../../constants/strings/workers';
-import {formatMoment} from '../../domain/relativeTimes';
+import {formatTime} from '../../domain/dates';
 import {useOnlineAction} from '../../hooks/useOnlineAction';
 import {useStores} from '../../hooks/useStores';
 import {useSubmit} from '../../hooks/useSubmit';
@@ -48,17 +48,13 @@ function ChangeSheet({changeName, worker, onClose}) {
 }
 
 function ResetCodeSheet({resetCode: {code, expiresAt}, worker, onClose}) {
-  const {clock} = useStores();
   const {title, message, shareMessage} = strings.resetCode;
 
   return (
     <Sheet isOpen title={title} onClose={onClose}>
       <CodeCard
         code={code}
-        instructions={message(
-          worker.name,
-          formatMoment(expiresAt, clock.today),
-        )}
+        instructions={message(worker.name, formatTime(expiresAt))}
         shareMessage={shareMessage(code, formatLogin(worker))}
       />
     </Sheet>
