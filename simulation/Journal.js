@@ -5,15 +5,23 @@ export class Journal {
   areSignOutsEnabled = true;
   /** Every payment that a user tried to save, by its unique reference. */
   attempts = new Map();
+  attemptedPesewasByAgreement = new Map();
   /** The payments that showed a receipt. */
   receipts = [];
   /** The other records that a user saw saved, as `{entity, record}`. */
   writes = [];
   discardedIds = new Set();
   faultCounts = {};
-  violations = [];
+  violations = new Set();
   /** Requests that are still travelling to the server. */
   lateRequests = [];
+
+  addAttempt(attempt) {
+    const {reference, agreementId, amountPesewas} = attempt;
+    const totals = this.attemptedPesewasByAgreement;
+    this.attempts.set(reference, attempt);
+    totals.set(agreementId, (totals.get(agreementId) ?? 0) + amountPesewas);
+  }
 
   countFault(kind) {
     this.faultCounts[kind] = (this.faultCounts[kind] ?? 0) + 1;

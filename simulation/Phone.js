@@ -2,6 +2,7 @@ import {createMemoryServices} from '../dev/memoryServices';
 import {AppError} from '../src/services/api/errors';
 import {AppProcess} from './AppProcess';
 import {createFaultyAdapter} from './faultyNetwork';
+import {watchShownTotals} from './invariants';
 
 /** One user's phone: its storage, clock and network, and the app's present process. */
 export class Phone {
@@ -38,6 +39,7 @@ export class Phone {
       this.journal,
       this.storageRandom,
     );
+    watchShownTotals(this);
     await this.process.waitFor(this.root.start());
   }
 

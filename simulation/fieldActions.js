@@ -17,28 +17,12 @@ function pickOpenAgreement({root, random}) {
   return random.pickItem(root.agreements.all.filter(isAgreementOpen));
 }
 
-// Even with every void undone, no phone may show more paid than users tried to save.
-function checkShownTotal({name, root, journal}, agreementId) {
-  const shownPesewas = root.agreements.getById(agreementId).totalPaidPesewas;
-  let attemptedPesewas = 0;
-  for (const attempt of journal.attempts.values()) {
-    attemptedPesewas +=
-      attempt.agreementId === agreementId ? attempt.amountPesewas : 0;
-  }
-  if (shownPesewas > attemptedPesewas) {
-    journal.violations.push(
-      `${name} showed ${shownPesewas} paid on ${agreementId}, above the ${attemptedPesewas} attempted`,
-    );
-  }
-}
-
 async function recordPayment(phone) {
   const {root, random, journal} = phone;
   const agreement = pickOpenAgreement(phone);
   if (!agreement) {
     return;
   }
-  checkShownTotal(phone, agreement.id);
   const amountPesewas = random.nextBoolean(0.05)
     ? agreement.balancePesewas
     : Math.min(random.nextInteger(100, 20_000), agreement.balancePesewas);
@@ -49,7 +33,7 @@ async function recordPayment(phone) {
     method: random.pickItem(['cash', 'cash', 'momo']),
     reference: `R${journal.attempts.size}`,
   };
-  journal.attempts.set(attempt.reference, attempt);
+  journal.addAttempt(attempt);
   const tapCount = random.nextBoolean(0.05) ? 3 : 1;
   if (tapCount > 1) {
     journal.countFault('repeatedTap');

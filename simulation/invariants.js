@@ -1,4 +1,5 @@
 import {isDeepStrictEqual} from 'node:util';
+import {autorun} from 'mobx';
 import {groupItems, sortItems} from '../src/domain/collections';
 import {
   applyPayment,
@@ -173,4 +174,21 @@ export async function checkPhone(
       sumAmounts(paymentsToday),
     ),
   ];
+}
+
+/** At no moment does a phone count an unsynced payment twice, and so show more paid than users entered. */
+export function watchShownTotals({name, root, journal}) {
+  return autorun(() => {
+    for (const {agreementId} of root.payments?.unsynced ?? []) {
+      const shownPesewas =
+        root.agreements.getById(agreementId)?.totalPaidPesewas;
+      const attemptedPesewas =
+        journal.attemptedPesewasByAgreement.get(agreementId);
+      if (shownPesewas > attemptedPesewas) {
+        journal.violations.add(
+          `${name} showed ${shownPesewas} paid on ${agreementId}, above the ${attemptedPesewas} entered`,
+        );
+      }
+    }
+  });
 }

@@ -47,7 +47,6 @@ export class PaymentStore {
     this.#voidRequests = new RecordView(account, 'voidRequest');
     makeObservable(this, {
       recentFromDate: computed,
-      ownRecent: computed,
       ownToday: computed,
       todayTotals: computed,
     });
@@ -55,14 +54,6 @@ export class PaymentStore {
 
   get recentFromDate() {
     return getRecentFromDate(this.#account.clock.today);
-  }
-
-  get ownRecent() {
-    const fromDate = this.recentFromDate;
-    return sortNewestFirst(
-      this.#view.all.filter(payment => this.getDate(payment) >= fromDate),
-      'recordedAt',
-    );
   }
 
   get ownToday() {
@@ -77,10 +68,6 @@ export class PaymentStore {
   /** The payments that the server has not accepted yet. */
   get unsynced() {
     return [...this.#view.pending.values()];
-  }
-
-  getDate(payment) {
-    return getPaymentDate(payment);
   }
 
   getById(paymentId, customerId) {
@@ -166,7 +153,7 @@ export class PaymentStore {
 
   #listOwnPayments(fromDate, toDate) {
     return this.#view.all.filter(payment => {
-      const date = this.getDate(payment);
+      const date = getPaymentDate(payment);
       return !payment.voidedAt && date >= fromDate && date <= toDate;
     });
   }
