@@ -13,6 +13,7 @@ export class Device {
   /** What the app handed to the share sheet, clipboard, dialler or SMS composer. */
   outputs = [];
   uncaughtErrors = [];
+  #isOffline = false;
 
   constructor(context) {
     this.context = context;
@@ -40,8 +41,17 @@ export class Device {
 
   /** Discards all of the app's memory and starts it again, also while offline. */
   async reopenApp() {
-    await this.page.goto('about:blank');
-    await this.openApp();
+    await this.page.reload();
+    if (this.#isOffline) {
+      // Chromium still blocks requests after a reload, but resets navigator.onLine.
+      const session = await this.context.newCDPSession(this.page);
+      await session.send('Network.overrideNetworkState', {
+        offline: true,
+        latency: 0,
+        downloadThroughput: -1,
+        uploadThroughput: -1,
+      });
+    }
   }
 
   /** Signs in from a fresh install. */
@@ -77,9 +87,11 @@ export class Device {
     // Chromium treats a page served this way as public, and blocks its sockets.
     await this.#setPermission('loopback-network', 'granted');
     await this.context.setOffline(true);
+    this.#isOffline = true;
   }
 
   async goOnline() {
+    this.#isOffline = false;
     await this.context.setOffline(false);
     await this.context.unroute(isAppAsset, serveAsset);
   }
