@@ -1,3 +1,4 @@
+import {groupItems, sortNewestFirst} from './collections';
 import {addDaysToDate, getBusinessDate} from './dates';
 import {summarizeAgreement} from './ledger';
 import {sumAmounts} from './money';
@@ -20,19 +21,6 @@ import {getPromiseStatus, sumPaidTowardPromise} from './promises';
  */
 
 const LOOK_AHEAD_DAYS = 7;
-
-function groupNewestFirstByCustomer(interactions) {
-  const groups = new Map();
-  const sortedInteractions = [...interactions].sort(
-    (first, second) =>
-      Date.parse(second.createdAt) - Date.parse(first.createdAt),
-  );
-  for (const interaction of sortedInteractions) {
-    const group = groups.get(interaction.customerId) ?? [];
-    groups.set(interaction.customerId, [...group, interaction]);
-  }
-  return groups;
-}
 
 // A newer promise replaces an older one.
 function findOpenPromise(interactions, payments, today) {
@@ -117,7 +105,10 @@ function compareUrgency(first, second) {
  *   entries are today's, most urgent first; upcomingEntries are those of the next 7 days, by date.
  */
 export function buildCollectList({agreements, interactions, payments, today}) {
-  const interactionsByCustomer = groupNewestFirstByCustomer(interactions);
+  const interactionsByCustomer = groupItems(
+    sortNewestFirst(interactions),
+    item => item.customerId,
+  );
   const lastDate = addDaysToDate(today, LOOK_AHEAD_DAYS);
   const allEntries = agreements.flatMap(agreement =>
     createEntries(
@@ -166,13 +157,4 @@ export function filterCollectList({entries, upcomingEntries}, filter) {
     default:
       return entries.filter(entry => entry.reason === filter);
   }
-}
-
-/** @type {(entries: CollectEntry[]) => [string, CollectEntry[]][]} */
-export function groupEntriesByDate(entries) {
-  const dates = new Set(entries.map(entry => entry.date));
-  return [...dates].map(date => [
-    date,
-    entries.filter(entry => entry.date === date),
-  ]);
 }

@@ -4,7 +4,7 @@ import {interactionStrings as strings} from '../../constants/strings/interaction
 import {validationStrings} from '../../constants/strings/validation';
 import {createAmountField, createDateField, createTextField} from './fields';
 
-export const INTERACTION_KINDS = ['visit', 'call', 'note', 'promise'];
+const INTERACTION_KINDS = ['visit', 'call', 'note', 'promise'];
 
 const noteSchema = object({
   kind: string().required().oneOf(INTERACTION_KINDS),

@@ -7,13 +7,13 @@ import {
   EmptyState,
   IconButton,
   icons,
-  ListSkeleton,
   NoResults,
   Screen,
   SearchField,
 } from '../../components';
 import {collectStrings as strings} from '../../constants/strings/collect';
-import {filterCollectList, groupEntriesByDate} from '../../domain/collect';
+import {filterCollectList} from '../../domain/collect';
+import {groupItems} from '../../domain/collections';
 import {formatLongDate} from '../../domain/dates';
 import {formatMoney, sumAmounts} from '../../domain/money';
 import {
@@ -22,7 +22,7 @@ import {
   searchRecords,
 } from '../../domain/search';
 import {useStores} from '../../hooks/useStores';
-import {SyncBanner} from '../shared';
+import {FirstSyncState, SyncBanner} from '../shared';
 import {CollectRow} from './CollectRow';
 import {ProgressCard} from './ProgressCard';
 import {useCollectList} from './useCollectList';
@@ -51,7 +51,7 @@ function findEntries(entries, query, customers) {
 }
 
 function buildDaySections(entries) {
-  return groupEntriesByDate(entries).map(([date, items]) => ({
+  return [...groupItems(entries, entry => entry.date)].map(([date, items]) => ({
     key: date,
     title: formatLongDate(date),
     detail: formatMoney(sumAmounts(items)),
@@ -76,7 +76,7 @@ export const CollectScreen = observer(function CollectScreen() {
 
   function renderEmptyState() {
     if (!sync.hasRecords) {
-      return <ListSkeleton rowCount={5} />;
+      return <FirstSyncState rowCount={5} />;
     }
     if (query) {
       return <NoResults query={query} onClear={() => setQuery('')} />;

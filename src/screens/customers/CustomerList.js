@@ -1,7 +1,8 @@
 import {observer} from 'mobx-react-lite';
 import {useDeferredValue} from 'react';
-import {CardList, ListSkeleton, NoResults} from '../../components';
+import {CardList, NoResults} from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {FirstSyncState} from '../shared';
 import {CustomerRow} from './CustomerRow';
 
 /** onSelect must keep its identity between renders, or every row renders again. */
@@ -17,7 +18,7 @@ export const CustomerList = observer(function CustomerList({
 
   function renderEmptyState() {
     if (!sync.hasRecords) {
-      return <ListSkeleton rowCount={7} />;
+      return <FirstSyncState rowCount={7} />;
     }
     return deferredQuery ? (
       <NoResults query={deferredQuery} onClear={onClearQuery} />

@@ -10,7 +10,6 @@ import {
   Columns,
   EmptyState,
   icons,
-  ListSkeleton,
   Screen,
   SegmentedControl,
   Text,
@@ -20,7 +19,7 @@ import {tw} from '../../constants/theme';
 import {formatAmount} from '../../domain/money';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useStores} from '../../hooks/useStores';
-import {SyncBanner} from '../shared';
+import {FirstSyncState, SyncBanner} from '../shared';
 import {createOptions} from '../shared/options';
 import {CollectionRow} from './CollectionRow';
 import {HandoverRow} from './HandoverRow';
@@ -75,12 +74,12 @@ export const MyCashScreen = observer(function MyCashScreen({navigation}) {
           renderItem: item => <CollectionRow payment={item} />,
         };
 
-  if (!sync.hasHistory) {
+  if (!sync.hasRecords) {
     return (
       <Screen title={strings.title} onBack={navigation.goBack}>
         <SyncBanner />
         <CardSkeleton height={132} />
-        <ListSkeleton rowCount={3} />
+        <FirstSyncState rowCount={3} />
       </Screen>
     );
   }

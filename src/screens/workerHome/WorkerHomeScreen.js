@@ -7,7 +7,6 @@ import {
   icons,
   IconTile,
   ListRow,
-  ListSkeleton,
   ScalePressable,
   Screen,
   SectionHeader,
@@ -23,7 +22,7 @@ import {formatAmount, formatMoney} from '../../domain/money';
 import {getFirstName} from '../../domain/names';
 import {useStores} from '../../hooks/useStores';
 import {useCollectList} from '../collect/useCollectList';
-import {SyncBanner} from '../shared';
+import {FirstSyncState, SyncBanner} from '../shared';
 import {TaskRow} from '../tasks/TaskRow';
 
 const MAX_TASK_COUNT = 5;
@@ -118,7 +117,7 @@ export const WorkerHomeScreen = observer(function WorkerHomeScreen({
         </ScalePressable>
       }>
       <SyncBanner />
-      {sync.hasHistory ? (
+      {sync.hasRecords ? (
         <AmountCard
           label={strings.collectedToday}
           pesewas={collectedPesewas}
@@ -152,7 +151,7 @@ export const WorkerHomeScreen = observer(function WorkerHomeScreen({
           <VisitsCard onPress={() => navigation.navigate(routes.Collect)} />
         </>
       ) : (
-        <ListSkeleton rowCount={3} />
+        <FirstSyncState rowCount={3} />
       )}
     </Screen>
   );
