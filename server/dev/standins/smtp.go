@@ -8,12 +8,13 @@ import (
 	"net"
 	"net/mail"
 	"slices"
+	"strings"
 	"sync"
 
 	"github.com/emersion/go-smtp"
 )
 
-// SMTP is a mail server without TLS that keeps what it receives.
+// SMTP is a mail server without TLS that keeps what it receives. It refuses domains that end in ".invalid".
 type SMTP struct {
 	Address *net.TCPAddr
 
@@ -59,6 +60,9 @@ func (s *smtpSession) Reset()                               {}
 func (s *smtpSession) Logout() error                        { return nil }
 
 func (s *smtpSession) Rcpt(recipient string, _ *smtp.RcptOptions) error {
+	if strings.HasSuffix(recipient, ".invalid") {
+		return &smtp.SMTPError{Code: 550, Message: "no mailbox for " + recipient}
+	}
 	s.recipient = recipient
 	return nil
 }

@@ -70,6 +70,13 @@ func TestRouter_CompressesOnlyLargeResponses(t *testing.T) {
 	assert.True(t, admin.Get("/invites").WasCompressed)
 }
 
+func TestRouter_ForbidsCaching(t *testing.T) {
+	t.Parallel()
+	admin := apitest.NewServer(t).CreateFirm().Admin
+
+	assert.Equal(t, "no-store", admin.Get("/sync").Header.Get("Cache-Control"))
+}
+
 func TestMetrics_AreServedOnlyOnTheirOwnPort(t *testing.T) {
 	t.Parallel()
 	instance := apitest.NewDeployment(t).StartInstance()

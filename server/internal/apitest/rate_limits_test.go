@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"kakra/server/internal/apitest"
 )
@@ -116,4 +117,18 @@ func TestRateLimit_IgnoresForwardedAddressFromUntrustedPeer(t *testing.T) {
 	actual := countUntilRateLimited(func() *apitest.Response { return acceptInvite(instance.NewClient(), "AAAAAAAA") })
 
 	assert.Equal(t, targetAttemptLimit, actual)
+}
+
+func TestDeleteExpiredRecords_KeepsOnlyCurrentCounters(t *testing.T) {
+	t.Parallel()
+	instance := apitest.NewDeployment(t).StartInstance()
+	attemptLogin(instance.NewClient(), "ama@example.com", "wrong")
+	instance.Clock.Advance(15 * time.Minute)
+	attemptLogin(instance.NewClient(), "kofi@example.com", "wrong")
+
+	require.NoError(t, instance.Service.DeleteExpiredRecords(t.Context()))
+
+	var counterCount int
+	require.NoError(t, instance.SQL.QueryRow(`SELECT count(*) FROM rate_limits`).Scan(&counterCount))
+	assert.Equal(t, 2, counterCount, "one for the account and one for the address")
 }

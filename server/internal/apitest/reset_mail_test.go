@@ -58,6 +58,19 @@ func TestRequestReset_AcceptsUnknownAccountAndMailsNothing(t *testing.T) {
 	assert.Empty(t, deployment.Inbox.ListMails("nobody@example.com"))
 }
 
+func TestRequestReset_DropsRefusedRecipientWithoutLoggingIt(t *testing.T) {
+	t.Parallel()
+	deployment := apitest.NewDeployment(t)
+	instance := deployment.StartInstance()
+	admin := instance.StartSession("/auth/signup", apitest.Object{"email": "ama@adom.invalid", "password": apitest.Password, "firmName": "Adom"})
+
+	requestReset(admin, admin.Email).RequireStatus(http.StatusAccepted)
+	waitForResetRequests(t, instance)
+
+	deployment.WaitForLog("refused the recipient with code 550")
+	assert.NotContains(t, deployment.ReadLogs(), admin.Email)
+}
+
 func TestRequestReset_MailsOnceWithTwoInstances(t *testing.T) {
 	t.Parallel()
 	deployment := apitest.NewDeployment(t)

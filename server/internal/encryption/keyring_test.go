@@ -29,7 +29,9 @@ func createKeyring(t *testing.T, activeKeyID uint8, keys ...string) *encryption.
 func TestEncrypt_GivesEqualValuesDifferentCiphertexts(t *testing.T) {
 	keyring := createKeyring(t, 1, firstKey)
 
-	assert.NotEqual(t, keyring.Encrypt(plaintext, owner), keyring.Encrypt(plaintext, owner))
+	first, second := keyring.Encrypt(plaintext, owner), keyring.Encrypt(plaintext, owner)
+
+	assert.NotEqual(t, first, second)
 }
 
 func TestDecrypt_ReadsValueOfEarlierKey(t *testing.T) {

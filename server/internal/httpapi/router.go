@@ -66,7 +66,7 @@ func NewRouter(options Options) (http.Handler, error) {
 		writeError(c, domain.NewError(domain.CodeNotFound, "the method and path match no route"))
 	})
 	engine.Use(logRequests(options.Logger), measureRequests(options.Metrics), recoverPanics)
-	routes := engine.Group("", handler.authorize(accessByRoute), limitBody, handler.recordSync)
+	routes := engine.Group("", forbidCaching, handler.authorize(accessByRoute), limitBody, handler.recordSync)
 
 	strictHandler := api.NewStrictHandlerWithOptions(handler, []api.StrictMiddlewareFunc{copyContext}, api.StrictGinServerOptions{
 		RequestErrorHandlerFunc:  func(c *gin.Context, err error) { writeError(c, toRequestError(err)) },
@@ -85,6 +85,11 @@ func NewRouter(options Options) (http.Handler, error) {
 		return nil, err
 	}
 	return compress(engine), nil
+}
+
+// forbidCaching keeps responses out of the phone's HTTP cache, which is not encrypted.
+func forbidCaching(c *gin.Context) {
+	c.Header("Cache-Control", "no-store")
 }
 
 // copyContext hands each handler a copy of the gin.Context. Gin reuses the original for another request,

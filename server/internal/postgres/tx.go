@@ -13,6 +13,13 @@ import (
 	"kakra/server/internal/encryption"
 )
 
+const (
+	firmColumns = `*, (SELECT epoch FROM sync_epoch) AS sync_epoch`
+	// If a server's host vanishes mid-transaction, TCP takes hours to notice, and the firm's lock would be held as long.
+	// Setting the timeout in the locking query saves a round trip.
+	idleTimeoutColumn = `set_config('idle_in_transaction_session_timeout', '1min', true)`
+)
+
 // Tx is a transaction on one firm's records.
 type Tx struct {
 	Firm      domain.Firm
@@ -34,7 +41,7 @@ func (s *Store) Write(ctx context.Context, firmID uuid.UUID, fn func(tx *Tx) err
 // Read runs fn on a read-only snapshot.
 func (s *Store) Read(ctx context.Context, firmID uuid.UUID, fn func(tx *Tx) error) error {
 	return s.db.WithContext(ctx).Transaction(func(db *gorm.DB) error {
-		tx, err := s.newTx(db, firmID)
+		tx, err := s.newTx(db, firmID, db.Select(firmColumns))
 		if err != nil {
 			return err
 		}
@@ -43,7 +50,8 @@ func (s *Store) Read(ctx context.Context, firmID uuid.UUID, fn func(tx *Tx) erro
 }
 
 func (s *Store) writeFirm(db *gorm.DB, firmID uuid.UUID, fn func(tx *Tx) error) error {
-	tx, err := s.newTx(db, firmID, clause.Locking{Strength: "NO KEY UPDATE"})
+	lockingQuery := db.Select(firmColumns + ", " + idleTimeoutColumn).Clauses(clause.Locking{Strength: "NO KEY UPDATE"})
+	tx, err := s.newTx(db, firmID, lockingQuery)
 	if err != nil {
 		return err
 	}
@@ -57,11 +65,9 @@ func (s *Store) writeFirm(db *gorm.DB, firmID uuid.UUID, fn func(tx *Tx) error) 
 	return db.Exec(`UPDATE firms SET change_number = ? WHERE id = ?`, tx.changeNumber, firmID).Error
 }
 
-func (s *Store) newTx(db *gorm.DB, firmID uuid.UUID, clauses ...clause.Expression) (*Tx, error) {
+func (s *Store) newTx(db *gorm.DB, firmID uuid.UUID, firmQuery *gorm.DB) (*Tx, error) {
 	var row firmRow
-	err := db.Clauses(clauses...).Select(`*, (SELECT epoch FROM sync_epoch) AS sync_epoch`).
-		Where("id = ?", firmID).Take(&row).Error
-	if err != nil {
+	if err := firmQuery.Where("id = ?", firmID).Take(&row).Error; err != nil {
 		return nil, mapNotFound(err, "firmId")
 	}
 	return &Tx{Firm: row.toFirm(), SyncEpoch: row.SyncEpoch, db: db, keyring: s.keyring, changeNumber: row.ChangeNumber}, nil
