@@ -5,12 +5,22 @@ import {
   userEvent,
   act,
 } from '@testing-library/react-native';
+import {setTimeout} from 'node:timers/promises';
 import {Platform} from 'react-native';
 import {AppProviders} from '../src/AppProviders';
 import {routes} from '../src/constants/routes';
 import {listScreensForRole} from '../src/navigation/roleScreens';
 import {RootNavigator} from '../src/navigation/RootNavigator';
 import {createTestFirm, stopTestDevices} from './testing/testFirm';
+
+const MOUNT_TIMER_DELAY_MS = 50;
+
+// An animation would update the tree outside act().
+jest.mock('react-native-reanimated', () => ({
+  ...jest.requireActual('react-native-reanimated'),
+  __esModule: true,
+  useReducedMotion: () => true,
+}));
 
 afterEach(() => act(stopTestDevices));
 
@@ -67,8 +77,8 @@ export async function renderScreen(
       />
     </AppProviders>,
   );
-  // Flushes the updates that effects start on mount.
-  await act(async () => {});
+  // The tab navigator and FlashList finish mounting on timers.
+  await act(() => setTimeout(MOUNT_TIMER_DELAY_MS));
 
   return {...context, params: routeParams, user: userEvent.setup()};
 }
