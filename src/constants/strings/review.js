@@ -52,7 +52,7 @@ export const reviewStrings = {
     voidRequest: 'report of a mistake',
   },
   unknownCustomer: agentName => `From ${agentName}`,
-  openAgreement: 'See agreement',
+  openAgreement: 'Agreement',
   resolve: 'Resolve',
   subject: (amount, name) => `${amount} from ${name}`,
   decision: 'Decision',

@@ -7,7 +7,6 @@ import {
   DropdownChip,
   EmptyState,
   icons,
-  ListSkeleton,
   NoResults,
   Row,
   Screen,
@@ -19,7 +18,7 @@ import {agreementListStrings as strings} from '../../constants/strings/agreement
 import {filterOpenAgreements} from '../../domain/agreementFilters';
 import {sumAmounts} from '../../domain/money';
 import {useStores} from '../../hooks/useStores';
-import {SyncBanner} from '../shared';
+import {FirstSyncState, SyncBanner} from '../shared';
 import {AgentFilter} from '../shared/AgentFilter';
 import {createOptions} from '../shared/options';
 import {AgreementListRow} from './AgreementListRow';
@@ -158,7 +157,7 @@ export const AgreementListScreen = observer(function AgreementListScreen({
             />
           )
         }
-        emptyState={sync.hasRecords ? emptyState : <ListSkeleton />}
+        emptyState={sync.hasRecords ? emptyState : <FirstSyncState />}
         onRefresh={() => sync.syncNow()}
       />
     </Screen>

@@ -39,7 +39,7 @@ export const AgentHandoverRow = observer(function AgentHandoverRow({
           commonStrings.needsInternet
         )
       }
-      hasChevron={canCount}
+
       onPress={canCount ? () => onCount(handover) : undefined}
     />
   );

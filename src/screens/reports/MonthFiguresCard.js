@@ -33,7 +33,7 @@ export function MonthFiguresCard({agentName, figures}) {
       {renderRow(
         strings.collected,
         figures.cashPesewas + figures.momoPesewas,
-        'stat',
+        'title',
       )}
       {renderRow(strings.cash, figures.cashPesewas)}
       {renderRow(strings.momo, figures.momoPesewas)}

@@ -1,11 +1,12 @@
 import {observer} from 'mobx-react-lite';
+import {View} from 'react-native';
 import {
   Card,
-  DetailRow,
   Divider,
   ListSkeleton,
   Notice,
   Screen,
+  Text,
 } from '../../components';
 import {routes} from '../../constants/routes';
 import {workerStrings as strings} from '../../constants/strings/workers';
@@ -53,7 +54,12 @@ export const WorkerDetailScreen = observer(function WorkerDetailScreen({
       <Card>
         <WorkerHeading worker={worker} now={query.fetchedAt} />
         <Divider />
-        <DetailRow label={strings.login} value={formatLogin(worker)} />
+        <View>
+          <Text variant="secondary">{strings.login}</Text>
+          <Text variant="rowTitle" selectable>
+            {formatLogin(worker)}
+          </Text>
+        </View>
       </Card>
       {worker.status === 'deactivated' && worker.openAgreementCount > 0 && (
         <Notice
