@@ -1,5 +1,5 @@
-import {addDaysToDate} from '../../src/domain/dates';
-import {expect, getToday, test} from '../support';
+import {createLateSales} from '../office/lateSales';
+import {expect, test} from '../support';
 
 test('an instalment 8 days late is delinquent and counts in the rate, and one 7 days late is not', async ({
   admin,
@@ -7,15 +7,7 @@ test('an instalment 8 days late is delinquent and counts in the rate, and one 7 
   product,
   openDevice,
 }) => {
-  for (const [fullName, daysLate] of [
-    ['Yaw Boateng', 8],
-    ['Efua Sarpong', 7],
-  ]) {
-    const customer = await worker.createCustomer({fullName});
-    await worker.createSale(customer, product, {
-      firstDueDate: addDaysToDate(getToday(), -daysLate),
-    });
-  }
+  await createLateSales(worker, product, {'Yaw Boateng': 8, 'Efua Sarpong': 7});
 
   const office = await openDevice(admin);
 

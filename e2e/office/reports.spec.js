@@ -1,5 +1,5 @@
 import {readFile} from 'node:fs/promises';
-import {addDaysToDate} from '../../src/domain/dates';
+import {createLateSales} from './lateSales';
 import {expect, getToday, test} from '../support';
 import {openFromMenu} from './navigation';
 
@@ -14,15 +14,10 @@ test('an ageing band opens its agreements', async ({
   product,
   openDevice,
 }) => {
-  for (const [fullName, daysLate] of [
-    ['Yaw Boateng', 20],
-    ['Efua Sarpong', 3],
-  ]) {
-    const customer = await worker.createCustomer({fullName});
-    await worker.createSale(customer, product, {
-      firstDueDate: addDaysToDate(getToday(), -daysLate),
-    });
-  }
+  await createLateSales(worker, product, {
+    'Yaw Boateng': 20,
+    'Efua Sarpong': 3,
+  });
   const office = await openDevice(admin);
   await openReport(office, 'Arrears');
   const band = office.getButton('8–30 days late');

@@ -1,10 +1,10 @@
 import {useState} from 'react';
-import {Amount} from '../../components';
 import {ChartCard, RoundedBarChart} from '../../components/charts';
 import {chartStrings} from '../../constants/strings/adminHome';
 import {formatShortDate} from '../../domain/dates';
 import {abbreviateAmount, formatMoney, sumAmounts} from '../../domain/money';
 import {formatDateRange} from '../../domain/relativeTimes';
+import {ChartAmount} from './ChartAmount';
 
 const strings = chartStrings.collections;
 
@@ -26,11 +26,7 @@ export function CollectionsChart({weeks, range, today}) {
           : rangeText
       }
       figure={
-        <Amount
-          size="stat"
-          pesewas={selectedWeek?.amountPesewas ?? totalPesewas}
-          isAbbreviated={!selectedWeek}
-        />
+        <ChartAmount totalPesewas={totalPesewas} selectedPoint={selectedWeek} />
       }
       emptyMessage={totalPesewas === 0 && strings.empty}
       renderChart={width => (

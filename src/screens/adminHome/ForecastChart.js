@@ -1,11 +1,12 @@
 import {useState} from 'react';
-import {Amount, Text} from '../../components';
+import {Text} from '../../components';
 import {ChartCard, TrendChart} from '../../components/charts';
 import {chartStrings} from '../../constants/strings/adminHome';
 import {tw} from '../../constants/theme';
 import {formatShortDate} from '../../domain/dates';
 import {accumulateAmounts, formatRate} from '../../domain/figures';
 import {abbreviateAmount, formatMoney, sumAmounts} from '../../domain/money';
+import {ChartAmount} from './ChartAmount';
 
 const strings = chartStrings.forecast;
 
@@ -32,11 +33,7 @@ export function ForecastChart({analytics}) {
       title={strings.title}
       subtitle={describeForecast(analytics, selectedIndex)}
       figure={
-        <Amount
-          size="stat"
-          pesewas={selectedDay?.amountPesewas ?? totalPesewas}
-          isAbbreviated={!selectedDay}
-        />
+        <ChartAmount totalPesewas={totalPesewas} selectedPoint={selectedDay} />
       }
       emptyMessage={totalPesewas === 0 && strings.empty}
       renderChart={width => (
