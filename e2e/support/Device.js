@@ -13,7 +13,7 @@ export class Device {
   /** What the app handed to the share sheet, clipboard, dialler or SMS composer. */
   outputs = [];
   uncaughtErrors = [];
-  #isOffline = false;
+  #devTools;
 
   constructor(context) {
     this.context = context;
@@ -32,6 +32,7 @@ export class Device {
       }),
     );
     device.page = await context.newPage();
+    device.#devTools = await context.newCDPSession(device.page);
     return device;
   }
 
@@ -42,16 +43,6 @@ export class Device {
   /** Discards all of the app's memory and starts it again, also while offline. */
   async reopenApp() {
     await this.page.reload();
-    if (this.#isOffline) {
-      // Chromium still blocks requests after a reload, but resets navigator.onLine.
-      const session = await this.context.newCDPSession(this.page);
-      await session.send('Network.overrideNetworkState', {
-        offline: true,
-        latency: 0,
-        downloadThroughput: -1,
-        uploadThroughput: -1,
-      });
-    }
   }
 
   /** Signs in from a fresh install. */
@@ -86,13 +77,11 @@ export class Device {
     await this.context.route(isAppAsset, serveAsset);
     // Chromium treats a page served this way as public, and blocks its sockets.
     await this.#setPermission('loopback-network', 'granted');
-    await this.context.setOffline(true);
-    this.#isOffline = true;
+    await this.#setOffline(true);
   }
 
   async goOnline() {
-    this.#isOffline = false;
-    await this.context.setOffline(false);
+    await this.#setOffline(false);
     await this.context.unroute(isAppAsset, serveAsset);
   }
 
@@ -157,11 +146,21 @@ export class Device {
     );
   }
 
+  async #setOffline(offline) {
+    await this.context.setOffline(offline);
+    // Without this, navigator.onLine is true again after a reload.
+    await this.#devTools.send('Network.overrideNetworkState', {
+      offline,
+      latency: 0,
+      downloadThroughput: -1,
+      uploadThroughput: -1,
+    });
+  }
+
   // Playwright can grant a permission but has no call that denies one.
   async #setPermission(name, setting) {
-    const session = await this.context.newCDPSession(this.page);
-    const {targetInfo} = await session.send('Target.getTargetInfo');
-    await session.send('Browser.setPermission', {
+    const {targetInfo} = await this.#devTools.send('Target.getTargetInfo');
+    await this.#devTools.send('Browser.setPermission', {
       permission: {name},
       setting,
       browserContextId: targetInfo.browserContextId,
