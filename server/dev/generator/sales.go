@@ -25,7 +25,6 @@ type product struct {
 
 type customer struct {
 	id    uuid.UUID
-	name  string
 	agent domain.Actor
 }
 
@@ -98,7 +97,7 @@ func (p *planner) planCustomer(index int, createdAt time.Time) customer {
 	}
 	agent := p.staff.agents[agentIndex]
 	id := p.addItem(event{time: createdAt, actor: agent, entity: domain.EntityCustomer, payload: fields})
-	return customer{id: id, name: name, agent: agent}
+	return customer{id: id, agent: agent}
 }
 
 func (p *planner) planSale(buyer customer, saleTime time.Time) {

@@ -2,14 +2,12 @@ package generator
 
 import (
 	"slices"
-	"strings"
 
 	"kakra/server/internal/domain"
 )
 
 type taskTemplate struct {
-	taskType string
-	// In title, {customer} stands for the customer's name.
+	taskType     string
 	title        string
 	note         string
 	dueInDays    int
@@ -18,12 +16,12 @@ type taskTemplate struct {
 }
 
 var taskTemplates = []taskTemplate{
-	{taskType: "collect", title: "Collect arrears from {customer}", note: "Go early, before the shop opens.", needsArrears: true},
-	{taskType: "deliver", title: "Deliver the warranty card to {customer}"},
-	{taskType: "visit", title: "Confirm the new address of {customer}", dueInDays: -2},
-	{taskType: "visit", title: "Check on the goods with {customer}", dueInDays: 3},
-	{taskType: "collect", title: "Collect this week's instalment from {customer}", dueInDays: -4, doneNote: "Collected in full."},
-	{taskType: "other", title: "Get the agreement signed by {customer}", dueInDays: -9, doneNote: "Signed. The copy is at the office."},
+	{taskType: "collect", title: "Collect arrears", note: "Go early, before the shop opens.", needsArrears: true},
+	{taskType: "deliver", title: "Deliver warranty card"},
+	{taskType: "visit", title: "Confirm new address", dueInDays: -2},
+	{taskType: "visit", title: "Check on the goods", dueInDays: 3},
+	{taskType: "collect", title: "Collect this week's instalment", dueInDays: -4, doneNote: "Collected in full."},
+	{taskType: "other", title: "Get the agreement signed", dueInDays: -9, doneNote: "Signed. The copy is at the office."},
 }
 
 func (p *planner) planTasks() {
@@ -50,7 +48,7 @@ func (p *planner) planTask(template taskTemplate, customer customer) {
 	createdAt := p.getTime(min(dueDate, p.today).AddDays(-1), confirmFraction)
 	id := p.addItem(event{time: createdAt, actor: p.staff.admin, entity: domain.EntityTask, payload: payload{
 		"assigneeId": customer.agent.UserID, "customerId": customer.id, "type": template.taskType, "dueDate": dueDate,
-		"title": strings.ReplaceAll(template.title, "{customer}", customer.name), "note": template.note,
+		"title": template.title, "note": template.note,
 	}})
 	if template.doneNote == "" {
 		return
