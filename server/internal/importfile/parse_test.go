@@ -170,6 +170,7 @@ func TestParse_RefusesFile(t *testing.T) {
 		{"xls", "\xd0\xcf\x11\xe0\xa1\xb1", "old Excel file", domain.CodeUnreadableFile},
 		{"truncated workbook", readSample(t, "libreoffice.xlsx")[:2000], "damaged", domain.CodeUnreadableFile},
 		{"10,001 rows", testHeader + strings.Repeat("\n"+testRow, MaxRowCount+1), "over 10,000 rows", domain.CodeTooLarge},
+		{"501 CSV columns", strings.Repeat("a,", 500) + "a", "Row 1 has over 500 columns", domain.CodeTooLarge},
 		{"over 10 MB", strings.Repeat(" ", MaxFileBytes+1), "over 10 MB", domain.CodeTooLarge},
 	} {
 		t.Run(testCase.name, func(t *testing.T) {

@@ -80,3 +80,11 @@ func TestParse_RefusesWorkbookThatExpandsPastLimit(t *testing.T) {
 
 	assert.ErrorContains(t, err, "over 32 MB")
 }
+
+func TestParse_RefusesWorkbookWithTooManyColumns(t *testing.T) {
+	content := buildWorkbook(t, func(workbook *excelize.File) error { return workbook.SetCellValue(testSheetName, "XFD2", 1) })
+
+	_, err := Parse([]byte(content), testOptions)
+
+	assert.ErrorContains(t, err, "Row 2 has over 500 columns")
+}

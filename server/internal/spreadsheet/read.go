@@ -4,12 +4,16 @@ package spreadsheet
 
 import (
 	"bytes"
+	"fmt"
 	"iter"
 	"slices"
 	"strings"
 
 	"kakra/server/internal/domain"
 )
+
+// maxColumnCount bounds the work and the memory for one row.
+const maxColumnCount = 500
 
 var (
 	zipSignature = []byte("PK\x03\x04")
@@ -47,6 +51,11 @@ func Read(content []byte) ([]Sheet, error) {
 	default:
 		return readCSV(content)
 	}
+}
+
+func newTooWideError(rowNumber int) error {
+	return &domain.Error{Code: domain.CodeTooLarge, Field: "file", Message: fmt.Sprintf(
+		"Row %d has over %d columns. Copy only the agreements into a new file.", rowNumber, maxColumnCount)}
 }
 
 func hasValue(cells []string) bool {

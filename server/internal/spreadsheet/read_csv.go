@@ -30,7 +30,14 @@ func readCSV(content []byte) ([]Sheet, error) {
 			`Line %d has characters that are not UTF-8 text. Save the file as "CSV UTF-8" or as .xlsx.`,
 			strings.Count(text[:offset], "\n")+1))
 	}
-	return []Sheet{{IsCSV: true, Rows: iterateRecords(text, findSeparator(text))}}, nil
+	separator := findSeparator(text)
+	lineNumber := 0
+	for line := range strings.Lines(text) {
+		if lineNumber++; strings.Count(line, string(separator)) >= maxColumnCount {
+			return nil, newTooWideError(lineNumber)
+		}
+	}
+	return []Sheet{{IsCSV: true, Rows: iterateRecords(text, separator)}}, nil
 }
 
 // NUL is valid UTF-8, but occurs only in binary files and in UTF-16 without a byte order mark.

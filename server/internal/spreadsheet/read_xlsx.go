@@ -17,8 +17,6 @@ import (
 const (
 	maxExpandedMegabytes = 32
 	maxExpandedBytes     = maxExpandedMegabytes << 20
-	// Cells further right are ignored, which bounds the work for one row.
-	maxColumnCount = 200
 	// Digits past these are the rounding noise of a formula, as in 299.99999999999994.
 	maxDecimalCount = 6
 )
@@ -91,7 +89,11 @@ func iterateWorksheet(workbook *excelize.File, name string) iter.Seq2[Row, error
 				yield(Row{}, errUnreadableWorkbook)
 				return
 			}
-			cells := make([]string, min(len(rawCells), maxColumnCount))
+			if len(rawCells) > maxColumnCount {
+				yield(Row{}, newTooWideError(number))
+				return
+			}
+			cells := make([]string, len(rawCells))
 			for index := range cells {
 				isPercentage := index < len(displayCells) && strings.HasSuffix(displayCells[index], "%")
 				cells[index] = formatRawValue(rawCells[index], isPercentage)

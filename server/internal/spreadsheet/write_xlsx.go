@@ -1,6 +1,7 @@
 package spreadsheet
 
 import (
+	"archive/zip"
 	"errors"
 	"fmt"
 	"io"
@@ -47,7 +48,9 @@ func writeWorkbook(output io.Writer, table Table) (err error) {
 	if err := writeRows(worksheet, table, styles); err != nil {
 		return err
 	}
-	return workbook.Write(output)
+	// By default excelize builds the whole archive in memory before it writes any of it.
+	workbook.SetZipWriter(func(io.Writer) excelize.ZipWriter { return zip.NewWriter(output) })
+	return workbook.Write(io.Discard)
 }
 
 func createStyles(workbook *excelize.File) (cellStyles, error) {
