@@ -10,6 +10,7 @@ export class Journal {
   receipts = [];
   /** The other records that a user saw saved, as `{entity, record}`. */
   writes = [];
+  refusedIds = new Set();
   discardedIds = new Set();
   faultCounts = {};
   violations = new Set();

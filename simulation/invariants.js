@@ -176,17 +176,29 @@ export async function checkPhone(
   ];
 }
 
-/** At no moment does a phone count an unsynced payment twice, and so show more paid than users entered. */
+/**
+ * At no moment does a phone count an unsynced payment twice, and so show more paid than users entered.
+ * A payment that was once refused is exempt: the office can accept it in Review before the phone learns of that.
+ */
 export function watchShownTotals({name, root, journal}) {
   return autorun(() => {
-    for (const {agreementId} of root.payments?.unsynced ?? []) {
+    const payments = root.payments?.unsynced ?? [];
+    for (const payment of payments.filter(({isRejected}) => isRejected)) {
+      journal.refusedIds.add(payment.id);
+    }
+    for (const [id, group] of groupItems(
+      payments,
+      payment => payment.agreementId,
+    )) {
+      const exempt = group.filter(payment =>
+        journal.refusedIds.has(payment.id),
+      );
       const shownPesewas =
-        root.agreements.getById(agreementId)?.totalPaidPesewas;
-      const attemptedPesewas =
-        journal.attemptedPesewasByAgreement.get(agreementId);
+        root.agreements.getById(id)?.totalPaidPesewas - sumAmounts(exempt);
+      const attemptedPesewas = journal.attemptedPesewasByAgreement.get(id);
       if (shownPesewas > attemptedPesewas) {
         journal.violations.add(
-          `${name} showed ${shownPesewas} paid on ${agreementId}, above the ${attemptedPesewas} entered`,
+          `${name} showed ${shownPesewas} paid on ${id}, above the ${attemptedPesewas} entered`,
         );
       }
     }

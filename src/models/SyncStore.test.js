@@ -78,6 +78,26 @@ describe('push', () => {
     expect(worker.root.outbox.items).toEqual([]);
   });
 
+  test('never shows a payment twice when a lost batch is repeated in smaller ones', async () => {
+    worker.setOnline(false);
+    for (let count = 0; count < 30; count++) {
+      await recordTestPayment(worker, agreement, 1000);
+    }
+    const faults = ['lostResponse', null, 'offline'];
+    api.setFault(() => faults.shift());
+    const figures = new Set();
+    const dispose = autorun(() =>
+      figures.add(`${getBalance(worker)} ${worker.root.cash.heldPesewas}`),
+    );
+
+    worker.setOnline(true);
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    dispose();
+    expect([...figures]).toEqual(['90000 50000']);
+    expect(worker.root.outbox.items).toEqual([]);
+  });
+
   test('keeps an edit that is made while the create is in flight', async () => {
     const {customers} = worker.root;
     const push = holdRequest(api, 'POST /outbox');

@@ -1,15 +1,10 @@
 import {observable, runInAction} from 'mobx';
 import {DAY_MS, getBusinessDate} from '../../domain/dates';
-import {getSyncPage, postOutbox} from '../api/sync';
+import {getSyncPage} from '../api/sync';
 import {buildChangesUpdate} from './buildChangesUpdate';
 import {requeueLostRecords} from './lostRecords';
-import {
-  applyResults,
-  isContentError,
-  recordFailedAttempt,
-  requeueFailedItems,
-  selectBatch,
-} from './outboxItems';
+import {hasFailedInOutage, selectBatch} from './outboxItems';
+import {OutboxPusher} from './OutboxPusher';
 
 /** Exchanges data with the server, one request at a time: push, then pull. */
 export class Synchronizer {
@@ -17,7 +12,7 @@ export class Synchronizer {
   #database;
   #client;
   #services;
-  #isOnline;
+  #pusher;
   #onChanges;
   #hasLastPullFailed = false;
 
@@ -33,8 +28,17 @@ export class Synchronizer {
     this.#database = database;
     this.#client = client;
     this.#services = services;
-    this.#isOnline = isOnline;
     this.#onChanges = onChanges;
+    this.#pusher = new OutboxPusher({
+      database,
+      client,
+      isOnline,
+      getTimestamp: () => this.#getTimestamp(),
+      onStored: isClockWrong => {
+        this.#setState({isClockWrong});
+        onChanges();
+      },
+    });
   }
 
   /**
@@ -45,7 +49,7 @@ export class Synchronizer {
   async runRound() {
     let hasMore = true;
     while (hasMore) {
-      await this.#pushOutbox();
+      await this.#pusher.pushItems();
       hasMore = await this.#pullPage();
       if (!hasMore && this.#database.state.hasStaleRecords) {
         await requeueLostRecords(this.#database, this.#services);
@@ -56,67 +60,23 @@ export class Synchronizer {
   }
 
   requeueFailedItems() {
-    return this.#database.commit(({outbox}) =>
-      outbox.some(item => item.status === 'failed')
-        ? {outbox: requeueFailedItems(outbox)}
-        : null,
-    );
-  }
-
-  async #pushOutbox() {
-    const skippedIds = new Set();
-    let itemError = null;
-    let batch;
-    while (
-      (batch = selectBatch(this.#database.state.outbox, skippedIds)).length
-    ) {
-      try {
-        await this.#pushBatch(batch);
-      } catch (error) {
-        if (batch.length > 1 || !isContentError(error)) {
-          throw error;
-        }
-        skippedIds.add(batch[0].id);
-        itemError = error;
-      }
-    }
-    if (itemError) {
-      throw itemError;
-    }
-  }
-
-  async #pushBatch(batch) {
-    let response;
-    try {
-      response = await postOutbox(this.#client, batch, this.#getTimestamp());
-    } catch (error) {
-      if (error.status !== 401 && this.#isOnline()) {
-        await this.#database.commit(({outbox}) => ({
-          outbox: recordFailedAttempt(outbox, batch, error),
-        }));
-      }
-      throw error;
-    }
-    const {results, changes, isClockSkewed = false} = response;
-    await this.#database.commit(state =>
-      buildChangesUpdate(state, changes, applyResults(state.outbox, results)),
-    );
-    this.#setState({isClockWrong: isClockSkewed});
-    this.#onChanges();
+    return this.#pusher.requeueFailedItems();
   }
 
   /** @returns {Promise<boolean>} True when another page is needed. */
   async #pullPage() {
-    const wasUnreachable = this.#hasLastPullFailed;
-    const {progress} = this.#database.state;
+    const {progress, outbox} = this.#database.state;
+    const hasItemsToRetry = outbox.some(
+      item =>
+        hasFailedInOutage(item) ||
+        (this.#hasLastPullFailed && item.status === 'failed'),
+    );
     this.#hasLastPullFailed = true;
     const page = await getSyncPage(this.#client, progress.cursor);
     this.#hasLastPullFailed = false;
 
     // The server answers again, so failed items are pushed before a page is stored.
-    const canRetry = ({status, lastError}) =>
-      status === 'failed' && (wasUnreachable || !isContentError(lastError));
-    if (this.#database.state.outbox.some(canRetry)) {
+    if (hasItemsToRetry) {
       await this.requeueFailedItems();
       return true;
     }

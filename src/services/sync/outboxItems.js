@@ -40,6 +40,11 @@ export function isContentError(error) {
   return [400, 413, 500].includes(error?.status);
 }
 
+/** @type {(item: OutboxItem) => boolean} True when the item ran out of attempts without an answer, and so may be on the server. */
+export function hasFailedInOutage({status, lastError}) {
+  return status === 'failed' && !isContentError(lastError);
+}
+
 function needsIsolation({lastError, attempts}) {
   return (
     isContentError(lastError) &&
