@@ -58,13 +58,15 @@ CREATE TABLE agreements (
     cancel_details bytea,
     created_number bigint NOT NULL,
     change_number bigint NOT NULL,
-    PRIMARY KEY (firm_id, id),
     FOREIGN KEY (firm_id, customer_id) REFERENCES customers,
     FOREIGN KEY (firm_id, product_id) REFERENCES products
 );
 CREATE INDEX agreements_changes ON agreements (firm_id, change_number);
 CREATE INDEX agreements_feed ON agreements (firm_id, created_number);
 CREATE INDEX agreements_by_customer ON agreements (firm_id, customer_id, id);
+-- While the table is small, every index costs the planner the same and it caches a plan on the newest. Adding the
+-- key last keeps the foreign key check of each payment a single lookup after the table has grown.
+ALTER TABLE agreements ADD PRIMARY KEY (firm_id, id);
 
 CREATE TABLE payments (
     firm_id uuid NOT NULL,

@@ -26,18 +26,6 @@ func newDeployedFixture(t testing.TB) *deployedFixture {
 	return &deployedFixture{saleFixture: createFirmWithSale(instance.Server), deployment: deployment, instance: instance}
 }
 
-func createFirmWithSale(server *apitest.Server) *saleFixture {
-	firm := server.CreateFirm()
-	fixture := &saleFixture{
-		Server: server, firm: firm, admin: firm.Admin, worker: firm.AddWorker("Kofi Mensah"),
-		product: server.NewProduct(), customer: server.NewCustomer(),
-	}
-	fixture.sale = fixture.newSale()
-	fixture.admin.PushAccepted(fixture.product)
-	fixture.worker.PushAccepted(fixture.customer, fixture.sale)
-	return fixture
-}
-
 func (f *saleFixture) buildPhotoPath(photoID uuid.UUID) string {
 	return "/customers/" + f.customer.RecordID.String() + "/photos/" + photoID.String()
 }

@@ -90,7 +90,7 @@ func TestVerifyFirm_ReportsAlteredValues(t *testing.T) {
 	for name, testCase := range cases {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()
-			fixture := newUnverifiedSaleFixture(t)
+			fixture := createFirmWithSale(apitest.NewServer(t))
 			_, err := fixture.SQL.ExecContext(t.Context(), testCase.statement, fixture.firm.ID)
 			require.NoError(t, err)
 

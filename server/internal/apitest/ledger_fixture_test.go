@@ -29,7 +29,7 @@ type saleFixture struct {
 // newSaleFixture also checks, when the test ends, that the stored ledgers and figures equal their recomputation.
 func newSaleFixture(t testing.TB) *saleFixture {
 	t.Helper()
-	fixture := newUnverifiedSaleFixture(t)
+	fixture := createFirmWithSale(apitest.NewServer(t))
 	t.Cleanup(func() {
 		differences, err := service.VerifyFirm(context.Background(), fixture.Store, fixture.firm.ID)
 		assert.NoError(t, err)
@@ -38,9 +38,7 @@ func newSaleFixture(t testing.TB) *saleFixture {
 	return fixture
 }
 
-func newUnverifiedSaleFixture(t testing.TB) *saleFixture {
-	t.Helper()
-	server := apitest.NewServer(t)
+func createFirmWithSale(server *apitest.Server) *saleFixture {
 	firm := server.CreateFirm()
 	fixture := &saleFixture{
 		Server: server, firm: firm, admin: firm.Admin, worker: firm.AddWorker("Kofi Mensah"),

@@ -112,14 +112,18 @@ func TestResolveReview_AcceptRefusesARecordThatIsStillInvalid(t *testing.T) {
 	assert.Len(t, fixture.listOpenReviews(), 1)
 }
 
-func TestPushOutbox_ResolvedRejectionIsNotReopenedByARepeat(t *testing.T) {
+func TestPushOutbox_RefundedPaymentStaysOutOnceItsAgreementArrives(t *testing.T) {
 	t.Parallel()
 	fixture := newSaleFixture(t)
-	_, sale := fixture.pushInvalidCustomerAndSale()
+	sale := fixture.newSale()
+	payment := fixture.NewPayment(sale.RecordID, 1000)
+	fixture.worker.PushRejected(payment, "not_found")
 	fixture.resolveReview(fixture.listOpenReviews()[0].ID, "refunded").RequireStatus(http.StatusNoContent)
+	fixture.worker.PushAccepted(sale)
 
-	fixture.worker.PushRejected(sale, "not_found")
+	fixture.worker.PushRejected(payment.WithNewID(), "already_resolved")
 
+	assert.Empty(t, fixture.getAgreement(sale.RecordID).Payments)
 	assert.Empty(t, fixture.listOpenReviews())
 }
 

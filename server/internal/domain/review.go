@@ -62,6 +62,11 @@ func (r *Review) IsOpen() bool {
 	return r.ResolvedAt == nil
 }
 
+// IsDiscarded reports whether an Admin decided that a rejected record must stay out of the ledger.
+func (r *Review) IsDiscarded() bool {
+	return r.RejectedItem != nil && !r.IsOpen() && r.Resolution != ResolutionAccept
+}
+
 // Resolve closes the item.
 func (r *Review) Resolve(resolution ReviewResolution, note string, resolvedBy *uuid.UUID, now time.Time) {
 	r.Resolution, r.ResolutionNote, r.ResolvedBy, r.ResolvedAt = resolution, note, resolvedBy, &now

@@ -48,7 +48,7 @@ func (tx *Tx) describeSyncedTables(changes *domain.Changes) [domain.SyncTableCou
 	}
 }
 
-func readInto[Row interface{ getID() uuid.UUID }, Record any](
+func readInto[Row identifiedRow, Record any](
 	records *[]Record, decode func(*Row) (Record, error),
 ) func(*gorm.DB) ([]uuid.UUID, error) {
 	return func(query *gorm.DB) (ids []uuid.UUID, err error) {

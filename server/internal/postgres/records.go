@@ -9,6 +9,8 @@ import (
 	"kakra/server/internal/domain"
 )
 
+type identifiedRow interface{ getID() uuid.UUID }
+
 // from starts a query on the firm's rows of table.
 func (tx *Tx) from(table string) *gorm.DB {
 	return tx.scope().Table(table)
@@ -24,7 +26,7 @@ func findRecords[Row, Record any](query *gorm.DB, decode func(*Row) (Record, err
 }
 
 // findRecordsByID returns those of ids that exist in table.
-func findRecordsByID[Row interface{ getID() uuid.UUID }, Record any](
+func findRecordsByID[Row identifiedRow, Record any](
 	tx *Tx, table string, ids []uuid.UUID, decode func(*Row) (Record, error),
 ) (map[uuid.UUID]Record, error) {
 	records := make(map[uuid.UUID]Record, len(ids))
@@ -52,13 +54,13 @@ func findRecordsByID[Row interface{ getID() uuid.UUID }, Record any](
 }
 
 // getRecord returns a not_found Error when table has no row with id.
-func getRecord[Row, Record any](tx *Tx, table string, id uuid.UUID, decode func(*Row) (Record, error)) (Record, error) {
-	var row Row
-	if err := tx.from(table).Where("id = ?", id).Take(&row).Error; err != nil {
-		var missing Record
-		return missing, mapNotFound(err, "id")
+func getRecord[Row identifiedRow, Record any](tx *Tx, table string, id uuid.UUID, decode func(*Row) (Record, error)) (Record, error) {
+	records, err := findRecordsByID(tx, table, []uuid.UUID{id}, decode)
+	record, exists := records[id]
+	if err == nil && !exists {
+		err = domain.NewNotFoundError("id")
 	}
-	return decode(&row)
+	return record, err
 }
 
 // listRecordsAfter returns one page of table in order of id.

@@ -52,7 +52,7 @@ func toRejection(err error) (*domain.Error, error) {
 	return nil, err
 }
 
-// receive accepts a repeat without applying it again.
+// receive accepts a repeat without applying it again, and refuses a record that an Admin discarded.
 func (b *outboxBatch) receive(item *domain.DecodedItem) error {
 	if receipt, isRepeat := b.receipts.get(item.ID); isRepeat {
 		if receipt.Digest != item.Digest {
@@ -61,12 +61,16 @@ func (b *outboxBatch) receive(item *domain.DecodedItem) error {
 		b.addToResponse(item)
 		return nil
 	}
+	review, wasRejected := b.reviews.get(item.GetReviewID(b.actor.UserID))
+	if wasRejected && review.IsDiscarded() {
+		return domain.NewError(domain.CodeAlreadyResolved, "an Admin resolved the rejected record as %s", review.Resolution)
+	}
 	if err := b.apply(item); err != nil {
 		return err
 	}
 	b.receipts.put(item.ID, domain.OutboxReceipt{ItemID: item.ID, Digest: item.Digest})
 	b.addToResponse(item)
-	if review, exists := b.reviews.get(item.GetReviewID(b.actor.UserID)); exists && review.IsOpen() {
+	if wasRejected && review.IsOpen() {
 		review.Resolve(domain.ResolutionAccept, "", nil, b.now)
 		b.reviews.put(review.ID, review)
 	}
