@@ -62,7 +62,10 @@ export class Phone {
     try {
       return await this.process.waitFor(action());
     } catch (error) {
-      if (!(error instanceof AppError) || error.code === 'unknown') {
+      if (
+        !(error instanceof AppError) ||
+        (error.code === 'unknown' && !error.status)
+      ) {
         throw error;
       }
     }
