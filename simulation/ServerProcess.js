@@ -2,16 +2,18 @@ import {execFile, spawn} from 'node:child_process';
 import {randomBytes} from 'node:crypto';
 import {once} from 'node:events';
 import {createServer} from 'node:net';
-import {userInfo} from 'node:os';
 import {resolve} from 'node:path';
 import {createInterface} from 'node:readline';
 import {promisify} from 'node:util';
-import pg from 'pg';
+import {Database} from './Database';
 
-const BINARY_DIRECTORY = resolve('build/simulation-bin');
+const BINARY_DIRECTORY = resolve('build/server');
 
 const runFile = promisify(execFile);
-pg.defaults.user = userInfo().username;
+const runningChildren = new Set();
+process.on('exit', () =>
+  runningChildren.forEach(child => child.kill('SIGKILL')),
+);
 
 async function findFreePort() {
   const listener = createServer().listen(0, '127.0.0.1');
@@ -21,41 +23,53 @@ async function findFreePort() {
   return port;
 }
 
-/** The real server on loopback, with a database of its own beside that of baseUrl. */
+/** Compiles the `dev` and `server` commands. */
+export async function buildServer() {
+  const output = `${BINARY_DIRECTORY}/`;
+  const packages = ['./dev', './cmd/server'];
+  await runFile('go', ['-C', 'server', 'build', '-o', output, ...packages]);
+}
+
+/** Runs the `dev` or `server` command on database until it exits, and returns its output. */
+export async function runServerCommand(database, [name, ...args], variables) {
+  const {stdout} = await runFile(`${BINARY_DIRECTORY}/${name}`, args, {
+    env: {...process.env, DATABASE_URL: database.url, ...variables},
+  });
+  return stdout;
+}
+
+/** The real server on loopback. Call buildServer first. */
 export class ServerProcess {
-  #baseUrl;
-  #databaseName;
+  #backup;
   #port;
   #child = null;
   #logLines = [];
 
-  static async create(baseUrl) {
-    const output = `${BINARY_DIRECTORY}/`;
-    await runFile('go', [
-      '-C',
-      'server',
-      'build',
-      '-o',
-      output,
-      './dev',
-      './cmd/server',
-    ]);
-    return new ServerProcess(baseUrl, await findFreePort());
+  static async create(database) {
+    return new ServerProcess(database, await findFreePort());
   }
 
-  constructor(baseUrl, port) {
-    this.#baseUrl = baseUrl;
-    this.#databaseName = `${new URL(baseUrl).pathname.slice(1)}_simulation`;
-    this.#port = port;
+  constructor(database, port) {
+    this.database = database;
     this.url = `http://127.0.0.1:${port}`;
-    process.on('exit', () => this.#child?.kill('SIGKILL'));
+    this.#backup = new Database(`${database.name}_backup`);
+    this.#port = port;
+  }
+
+  get pid() {
+    return this.#child.pid;
   }
 
   async start() {
     this.#child = spawn(`${BINARY_DIRECTORY}/dev`, ['-seed=false'], {
-      env: {...this.#getEnvironment(), PORT: String(this.#port)},
+      env: {
+        ...process.env,
+        DATABASE_URL: this.database.url,
+        PORT: String(this.#port),
+      },
       stdio: ['ignore', 'pipe', 'pipe'],
     });
+    runningChildren.add(this.#child);
     createInterface(this.#child.stderr).on('line', line =>
       this.#logLines.push(line),
     );
@@ -74,93 +88,36 @@ export class ServerProcess {
   async kill() {
     const child = this.#child;
     this.#child = null;
+    runningChildren.delete(child);
     if (child?.kill('SIGKILL')) {
       await once(child, 'exit');
     }
   }
 
-  /** Ends every database connection of the server, as a restart of PostgreSQL does. */
-  async dropConnections() {
-    await this.#query(
-      'postgres',
-      'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1',
-      [this.#databaseName],
-    );
-  }
-
   async createBackup() {
     await this.kill();
-    await this.#copyDatabase(this.#databaseName, this.#getBackupName());
+    await this.#backup.copyFrom(this.database);
     await this.start();
   }
 
   async restoreBackup() {
     await this.kill();
-    await this.#copyDatabase(this.#getBackupName(), this.#databaseName);
-    await runFile(`${BINARY_DIRECTORY}/server`, ['change-sync-epoch'], {
-      env: {
-        ...this.#getEnvironment(),
-        // The command requires a key and decrypts nothing.
-        ENCRYPTION_KEYS: `1:${randomBytes(32).toString('base64')}`,
-        ENCRYPTION_KEY_ID: '1',
-      },
+    await this.database.copyFrom(this.#backup);
+    await runServerCommand(this.database, ['server', 'change-sync-epoch'], {
+      // The command requires a key and decrypts nothing.
+      ENCRYPTION_KEYS: `1:${randomBytes(32).toString('base64')}`,
+      ENCRYPTION_KEY_ID: '1',
     });
     await this.start();
   }
 
   async dropDatabases() {
-    await this.#dropDatabase(this.#databaseName);
-    await this.#dropDatabase(this.#getBackupName());
+    await this.database.drop();
+    await this.#backup.drop();
   }
 
   /** Lists the requests that the server itself answered with 500. An outage must give 503. */
   listInternalErrors() {
     return this.#logLines.filter(line => line.includes('status=500'));
-  }
-
-  readRows(statement, values) {
-    return this.#query(this.#databaseName, statement, values);
-  }
-
-  async #copyDatabase(sourceName, targetName) {
-    await this.#dropDatabase(targetName);
-    const [source, target] = [sourceName, targetName].map(pg.escapeIdentifier);
-    await this.#query(
-      'postgres',
-      `CREATE DATABASE ${target} TEMPLATE ${source}`,
-    );
-  }
-
-  #dropDatabase(name) {
-    const statement = `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`;
-    return this.#query('postgres', statement);
-  }
-
-  async #query(databaseName, statement, values) {
-    const client = new pg.Client(this.#getDatabaseUrl(databaseName));
-    await client.connect();
-    try {
-      return (await client.query(statement, values)).rows;
-    } finally {
-      await client.end();
-    }
-  }
-
-  #getEnvironment() {
-    return {
-      ...process.env,
-      DATABASE_URL: this.#getDatabaseUrl(this.#databaseName),
-    };
-  }
-
-  #getDatabaseUrl(databaseName) {
-    return new URL(
-      `${databaseName}${new URL(this.#baseUrl).search}`,
-      this.#baseUrl,
-    ).href;
-  }
-
-  #getBackupName() {
-    return `${this.#databaseName}_backup`;
   }
 }

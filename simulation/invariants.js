@@ -30,7 +30,9 @@ function findRecordDifferences(subject, actualRecords, expectedRecords) {
 /** Every payment that showed a receipt is in PostgreSQL exactly once, or in review. So is every deposit. */
 export async function checkReceipts({server, office, journal}, snapshot) {
   const readFirmRows = statement =>
-    server.readRows(`${statement} WHERE firm_id = $1`, [office.firmId]);
+    server.database.readRows(`${statement} WHERE firm_id = $1`, [
+      office.firmId,
+    ]);
   const rows = await readFirmRows(
     'SELECT id, agreement_id, amount_pesewas::int, reference FROM payments',
   );

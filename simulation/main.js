@@ -1,11 +1,10 @@
 import {randomInt} from 'node:crypto';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {parseArgs} from 'node:util';
+import {Database} from './Database';
 import {Scenario} from './Scenario';
-import {ServerProcess} from './ServerProcess';
+import {buildServer, ServerProcess} from './ServerProcess';
 
-const DEFAULT_DATABASE_URL =
-  'postgres://127.0.0.1:5432/kakra_dev?sslmode=disable';
 const QUICK_PLAN = {seedCount: 2, paymentCount: 500};
 const FULL_PLAN = {seedCount: 10, paymentCount: 1000};
 const SEED_TIMEOUT_MS = 600_000;
@@ -80,9 +79,8 @@ async function runSimulation() {
     : Array.from({length: seedCount}, () => randomInt(1e9));
   const command = `npm run ${values.quick ? 'simulate:quick' : 'simulate'}`;
 
-  const server = await ServerProcess.create(
-    process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL,
-  );
+  await buildServer();
+  const server = await ServerProcess.create(Database.withSuffix('simulation'));
   await server.dropDatabases();
   await server.start();
   const hasPassed = await runSeeds(server, seeds, paymentCount, command);

@@ -82,7 +82,7 @@ async function restartServer({server, journal}) {
 }
 
 async function dropDatabaseConnections({server, journal}) {
-  await server.dropConnections();
+  await server.database.dropConnections();
   journal.countFault('databaseDisconnected');
 }
 
