@@ -44,6 +44,8 @@ export const settingsStrings = {
     customerId: 'customer',
     productId: 'product',
   },
+  resolvedReason:
+    'The office has already dealt with this. You can remove it from this phone.',
   keptForReview: 'The office has been told about this money.',
   correct: 'Correct',
   remove: 'Remove',

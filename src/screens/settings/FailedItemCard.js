@@ -24,14 +24,12 @@ export const FailedItemCard = observer(function FailedItemCard({item}) {
   const navigation = useNavigation();
   const root = useStores();
   const {outbox} = root;
-  const {title, subtitle, reason, correctionRoute} = describeOutboxItem(
-    item,
-    root,
-  );
+  const {title, subtitle, reason, isResolved, correctionRoute} =
+    describeOutboxItem(item, root);
   const removeSheet = useDisclosure();
   const retry = useSubmit(() => outbox.retry(item.id), {showsToast: true});
   const removal = useSubmit(() => outbox.discard(item.id));
-  const reviewNotice = outbox.isKeptForReview(item) && (
+  const reviewNotice = !isResolved && outbox.isKeptForReview(item) && (
     <Notice message={strings.keptForReview} />
   );
 
@@ -55,7 +53,7 @@ export const FailedItemCard = observer(function FailedItemCard({item}) {
             onPress={removeSheet.open}
           />
         )}
-        {correctionRoute ? (
+        {correctionRoute && (
           <Button
             variant="secondary"
             size="small"
@@ -64,7 +62,8 @@ export const FailedItemCard = observer(function FailedItemCard({item}) {
               navigation.navigate(correctionRoute, {outboxItemId: item.id})
             }
           />
-        ) : (
+        )}
+        {!correctionRoute && !isResolved && (
           <Button
             variant="secondary"
             size="small"

@@ -22,6 +22,8 @@ const CORRECTABLE_CODES = [
   'not_found',
 ];
 
+const RESOLVED_CODE = 'already_resolved';
+
 function describeRecord(
   {entity, op, recordId, payload},
   {agreements, customers, products, tasks},
@@ -70,6 +72,9 @@ function getReason({status, attempts, lastError}) {
   if (status === 'waiting') {
     return strings.waitingReason;
   }
+  if (lastError.code === RESOLVED_CODE) {
+    return strings.resolvedReason;
+  }
   const fieldName = strings.fieldNames[lastError.field];
   return fieldName
     ? strings.fieldRefused(fieldName)
@@ -97,6 +102,7 @@ export function describeOutboxItem(item, root) {
       .filter(Boolean)
       .join(' · '),
     reason: getReason(item),
+    isResolved: item.lastError?.code === RESOLVED_CODE,
     correctionRoute: getCorrectionRoute(item, root),
   };
 }

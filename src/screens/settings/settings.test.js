@@ -92,6 +92,26 @@ test('removes a rejected item after a confirmation', async () => {
   );
 });
 
+test('offers no retry for a payment that the office has resolved', async () => {
+  await renderScreen(routes.Settings, {
+    prepare: async ({api, device, root}) => {
+      const {agreement} = await createTestSale(device);
+      const error = {code: 'already_resolved', message: 'review is resolved'};
+      api.stubRoute('POST /outbox', ({body}) => ({
+        results: body.items.map(({id}) => ({id, status: 'rejected', error})),
+        changes: {},
+      }));
+      await recordTestPayment(device, agreement, 12_000);
+      await root.sync.syncNow();
+    },
+  });
+
+  expect(
+    screen.getByText(/The office has already dealt with this/),
+  ).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: /Try again|Correct/})).toBeNull();
+});
+
 test('reports a wrong current password beside its field', async () => {
   await renderScreen(routes.ChangePassword);
   await fillFields({
