@@ -1,6 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {renderScreen} from '../../../dev/renderScreen';
-import {pressButton} from '../../../dev/testing/screenActions';
+import {fillFields, pressButton} from '../../../dev/testing/screenActions';
 import {createTestSale, recordTestPayment} from '../../../dev/testing/testFirm';
 import {routes} from '../../constants/routes';
 
@@ -175,4 +175,26 @@ test('asks which agreement when the customer has two', async () => {
   expect(
     screen.getByRole('button', {name: 'Balance 600.00'}),
   ).toBeOnTheScreen();
+});
+
+test('corrects a rejected payment of the whole balance', async () => {
+  const {root} = await renderScreen(routes.LogPayment, {
+    prepare: async device => {
+      const {agreement} = await createTestSale(device);
+      await recordTestPayment(device, agreement, 120_000, {
+        reference: '1'.repeat(61),
+      });
+      await device.root.sync.syncNow();
+      return {outboxItemId: device.root.outbox.failedItems[0].id};
+    },
+  });
+  await fillFields({'Reference (optional)': '0012345'});
+
+  await pressButton('Confirm GHS 1,200.00');
+
+  await act(() => root.sync.syncNow());
+  expect(root.outbox.items).toEqual([]);
+  expect(root.payments.ownToday).toMatchObject([
+    {amountPesewas: 120_000, reference: '0012345'},
+  ]);
 });

@@ -111,3 +111,21 @@ test('returns from the customer form with the new customer chosen', async () => 
     /Efua Ɔpɔku/,
   );
 });
+
+test('corrects a rejected sale and keeps its deposit receipt', async () => {
+  const {root} = await renderScreen(routes.NewSale, {
+    prepare: async device => {
+      await createTestSale(device, {serialNumber: '1'.repeat(61)});
+      return {outboxItemId: device.root.outbox.failedItems[0].id};
+    },
+  });
+  await fillFields({'Serial number (optional)': 'SN-1'});
+
+  await confirmSale();
+
+  await act(() => root.sync.syncNow());
+  expect(root.outbox.items).toEqual([]);
+  expect(root.agreements.all).toMatchObject([
+    {serialNumber: 'SN-1', depositReceiptNo: 'KM202702150001'},
+  ]);
+});
