@@ -32,7 +32,7 @@ const IMPORT_ZONES = [
   },
   {
     target: ['src', 'index.js'],
-    from: ['dev', 'e2e'],
+    from: ['benchmarks', 'dev', 'e2e', 'simulation'],
     message: 'Release code must not import development code.',
   },
   {

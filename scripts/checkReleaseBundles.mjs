@@ -6,7 +6,7 @@ import {mkdirSync, readFileSync, statSync} from 'node:fs';
 const OUTPUT_DIRECTORY = 'build/release';
 const MAX_BYTECODE_BYTES = 7_000_000;
 const DEVELOPMENT_SOURCE =
-  /^\/?(dev|e2e|simulation)\/|\.test\.|react-native-web/;
+  /^\/?(benchmarks|dev|e2e|simulation)\/|\.test\.|react-native-web/;
 const HERMESC_DIRECTORY = {linux: 'linux64-bin', darwin: 'osx-bin'}[
   process.platform
 ];
