@@ -84,6 +84,7 @@ test('changing the password signs out the other phone with a reason', async ({
   openDevice,
 }) => {
   const otherPhone = await openDevice(worker);
+  await otherPhone.goOffline();
   const phone = await openDevice(worker);
   await phone.getTab('Menu').click();
   await phone.getButton('Settings').click();
@@ -93,7 +94,7 @@ test('changing the password signs out the other phone with a reason', async ({
   await phone.getButton('Save new password').click();
   await expect(phone.getText('Password changed')).toBeVisible();
 
-  await otherPhone.reopenApp();
+  await otherPhone.goOnline();
 
   await expect(otherPhone.getText('This phone was signed out')).toBeVisible();
   await expect(phone.getButton('Sync now')).toBeVisible();
