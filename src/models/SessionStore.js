@@ -59,12 +59,13 @@ export class SessionStore {
       this.#setState({status: 'loading', error: null});
       try {
         await this.account?.stop();
-        const {hasSeenIntro, connection} = await this.#savedSession.load();
+        const {hasSeenIntro, signOutReason, connection} =
+          await this.#savedSession.load();
         this.#setState({hasSeenIntro});
         if (connection) {
           this.#startAccount(connection);
         } else {
-          this.#setState({status: 'signedOut'});
+          this.#setState({status: 'signedOut', signOutReason});
         }
       } catch (error) {
         this.#setState({status: 'error', error: classifyError(error)});
@@ -155,7 +156,7 @@ export class SessionStore {
     this.#setState({status: 'signedOut', signOutReason: reason});
     await this.#enqueue(async () => {
       await stopped;
-      await this.#savedSession.end(reason ?? 'user_request');
+      await this.#savedSession.end(reason);
     }).catch(() => {});
     account.database.clearMemory();
   }

@@ -212,6 +212,14 @@ describe('deactivation at 10:00, with payments at 09:00 and 11:00', () => {
     expect(worker.root.session.signOutReason).toBe('deactivated');
   });
 
+  test('still gives the reason after a restart', async () => {
+    await syncAndSettle();
+
+    await worker.restart();
+
+    expect(worker.root.session.signOutReason).toBe('deactivated');
+  });
+
   test('stays signed in while an item has no result', async () => {
     api.setFault(({route}) => (route === 'POST /outbox' ? 'timeout' : null));
     worker.setOnline(true);

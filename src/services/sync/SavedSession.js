@@ -22,12 +22,19 @@ export class SavedSession {
     this.#services = services;
   }
 
-  /** @returns {Promise<{hasSeenIntro: boolean, connection: Connection | null}>} */
+  /** @returns {Promise<{hasSeenIntro: boolean, signOutReason?: string | null, connection: Connection | null}>} */
   load() {
     return runStorageOperation(async () => {
       this.#store = await EncryptedStore.open(this.#services, STORE_NAME);
-      const {session = null, hasSeenIntro = false} =
-        await this.#store.readValues(['session', 'hasSeenIntro']);
+      const {
+        session = null,
+        hasSeenIntro = false,
+        signOutReason = null,
+      } = await this.#store.readValues([
+        'session',
+        'hasSeenIntro',
+        'signOutReason',
+      ]);
       this.#session = session;
       const connection =
         session && !session.endReason
@@ -37,7 +44,7 @@ export class SavedSession {
         return {hasSeenIntro, connection};
       }
       await this.#completeSignOut();
-      return {hasSeenIntro, connection: null};
+      return {hasSeenIntro, signOutReason, connection: null};
     });
   }
 
@@ -53,16 +60,22 @@ export class SavedSession {
       await connection.database.commit(() => ({user, firm}));
       await connection.credentials.saveToken(token);
       const session = {userId: user.id};
-      await this.#store.writeValues({session, hasSeenIntro: true});
+      await this.#store.writeValues({
+        session,
+        hasSeenIntro: true,
+        signOutReason: null,
+      });
       this.#session = session;
       return connection;
     });
   }
 
-  async end(endReason) {
+  /** @param {string | null} signOutReason Null when the user asked to sign out. */
+  async end(signOutReason) {
+    const endReason = signOutReason ?? 'user_request';
     this.#session = {...this.#session, endReason};
     try {
-      await this.#store.writeValues({session: this.#session});
+      await this.#store.writeValues({session: this.#session, signOutReason});
     } finally {
       // Deleting works on a full phone, where the write above fails.
       await this.#completeSignOut();
