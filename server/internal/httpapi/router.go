@@ -33,8 +33,6 @@ type Options struct {
 
 // Handler implements the generated interface.
 type Handler struct {
-	api.StrictServerInterface
-
 	service         *service.Service
 	shutdown        <-chan struct{}
 	liveConnections prometheus.Gauge
