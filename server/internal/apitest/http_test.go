@@ -87,3 +87,18 @@ func TestMetrics_AreServedOnlyOnTheirOwnPort(t *testing.T) {
 	assert.Contains(t, string(actual.Body), `kakra_http_request_duration_seconds_count{route="GET /readyz",status="200"} 1`)
 	instance.NewClient().Get("/metrics").RequireStatus(http.StatusNotFound)
 }
+
+func TestRouter_TreatsEmptyFilterAsAbsent(t *testing.T) {
+	t.Parallel()
+	fixture := newSaleFixture(t)
+	fixture.pushPayment(1000)
+
+	for path, emptyFilters := range map[string]string{
+		"/analytics": "?from=&to=&agent=", "/feed": "?type&agent&cursor", "/tasks": "?status=", "/exports/payments.csv": "?from=&to=",
+	} {
+		expected, actual := fixture.admin.Get(path), fixture.admin.Get(path+emptyFilters)
+
+		actual.RequireStatus(http.StatusOK)
+		assert.Equal(t, string(expected.Body), string(actual.Body), path)
+	}
+}

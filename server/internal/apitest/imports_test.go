@@ -211,3 +211,10 @@ func TestGetImportTemplate_HasEveryRequiredColumn(t *testing.T) {
 	require.Len(t, actual, 1)
 	assert.Equal(t, importfile.CodeNoRows, actual[0].Code)
 }
+
+func TestImportAgreements_RefusesEmptyDryRun(t *testing.T) {
+	t.Parallel()
+	admin := apitest.NewServer(t).CreateFirm().Admin
+
+	postImport(t, admin, "?dryRun=", importHeader+"\n"+importRow).RequireError(http.StatusBadRequest, "validation_failed")
+}

@@ -64,7 +64,7 @@ func NewRouter(options Options) (http.Handler, error) {
 		writeError(c, domain.NewError(domain.CodeNotFound, "the method and path match no route"))
 	})
 	engine.Use(logRequests(options.Logger), measureRequests(options.Metrics), recoverPanics)
-	routes := engine.Group("", forbidCaching, handler.authorize(accessByRoute), limitBody, handler.recordSync)
+	routes := engine.Group("", forbidCaching, handler.authorize(accessByRoute), limitBody, dropEmptyFilters, handler.recordSync)
 
 	strictHandler := api.NewStrictHandlerWithOptions(handler, []api.StrictMiddlewareFunc{copyContext}, api.StrictGinServerOptions{
 		RequestErrorHandlerFunc:  func(c *gin.Context, err error) { writeError(c, toRequestError(err)) },

@@ -3,8 +3,10 @@ package httpapi
 import (
 	"encoding/json"
 	"errors"
+	"maps"
 	"net"
 	"net/http"
+	"slices"
 
 	"github.com/gin-gonic/gin"
 	"github.com/gin-gonic/gin/binding"
@@ -39,6 +41,17 @@ func limitBody(c *gin.Context) {
 		return
 	}
 	c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, maxBytes)
+}
+
+// dropEmptyFilters makes ?from=&agent= mean no filter. The generated binding would read an empty date as the year 1.
+// Other methods keep their parameters, so that an empty dryRun is refused and never imports.
+func dropEmptyFilters(c *gin.Context) {
+	if c.Request.Method != http.MethodGet {
+		return
+	}
+	query := c.Request.URL.Query()
+	maps.DeleteFunc(query, func(_ string, values []string) bool { return slices.Equal(values, []string{""}) })
+	c.Request.URL.RawQuery = query.Encode()
 }
 
 func newTooLargeError(maxBytes int64) *domain.Error {
