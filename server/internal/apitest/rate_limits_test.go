@@ -10,6 +10,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"kakra/server/api"
 	"kakra/server/internal/apitest"
 )
 
@@ -79,6 +80,29 @@ func TestRateLimit_SparesColleagueAtTheSameAddress(t *testing.T) {
 	}
 
 	attemptLogin(office, firm.Admin.Email, apitest.Password).RequireStatus(http.StatusOK)
+}
+
+// acceptInviteAfterWrongCodes redeems a valid code from an address that has just sent wrongCodeCount wrong ones.
+func acceptInviteAfterWrongCodes(t *testing.T, wrongCodeCount int) *apitest.Response {
+	server := apitest.NewServer(t)
+	invite := apitest.Decode[api.Invite](server.CreateFirm().Admin.Post("/invites", apitest.Object{"email": apitest.GenerateEmail()}))
+	office := server.NewClient()
+	for range wrongCodeCount {
+		acceptInvite(office, "AAAAAAAA")
+	}
+	return acceptInvite(office, invite.Code)
+}
+
+func TestRateLimit_SparesValidInviteAtTheSameAddress(t *testing.T) {
+	t.Parallel()
+
+	acceptInviteAfterWrongCodes(t, addressAttemptLimit-1).RequireStatus(http.StatusOK)
+}
+
+func TestRateLimit_RefusesValidInvitePastTheAddressLimit(t *testing.T) {
+	t.Parallel()
+
+	acceptInviteAfterWrongCodes(t, addressAttemptLimit).RequireError(http.StatusTooManyRequests, "rate_limited")
 }
 
 func TestRateLimit_DoesNotCountSuccesses(t *testing.T) {

@@ -77,8 +77,7 @@ func (s *Service) AcceptInvite(ctx context.Context, acceptance InviteAcceptance)
 	if err != nil {
 		return domain.Session{}, err
 	}
-	// A guessed code names no account, so the address is also the target.
-	limits := s.buildRateLimits("invite", acceptance.ClientAddress, acceptance.ClientAddress)
+	limits := []postgres.RateLimit{s.buildAddressLimit("invite", acceptance.ClientAddress)}
 	return s.limitFailures(ctx, limits, func() (domain.Session, error) {
 		passwordHash, err := s.passwords.Hash("password", acceptance.Password)
 		if err != nil {
@@ -87,13 +86,23 @@ func (s *Service) AcceptInvite(ctx context.Context, acceptance InviteAcceptance)
 		user := domain.User{ID: uuid.New(), Name: name, PasswordHash: passwordHash, CreatedAt: s.now()}
 		err = s.insertInvitedUser(ctx, s.signer.HashCode(acceptance.Code), &user)
 		if domain.HasCode(err, domain.CodeNotFound) {
-			err = &domain.Error{Code: domain.CodeInviteUnavailable, Message: "code is unknown, used or expired", Field: "code"}
+			err = s.refuseInviteCode(ctx, acceptance.ClientAddress)
 		}
 		if err != nil {
 			return domain.Session{}, err
 		}
 		return s.createSession(ctx, user)
 	})
+}
+
+// refuseInviteCode tells an address to wait after maxTargetAttempts wrong codes. A code names no account, so only
+// wrong codes meet this limit: a colleague's valid code works until the address reaches maxAddressAttempts.
+func (s *Service) refuseInviteCode(ctx context.Context, clientAddress string) error {
+	limits := []postgres.RateLimit{s.buildTargetLimit("invite", clientAddress)}
+	if err := s.store.TakeAttempt(ctx, limits, s.now(), rateLimitWindow); err != nil {
+		return err
+	}
+	return &domain.Error{Code: domain.CodeInviteUnavailable, Message: "code is unknown, used or expired", Field: "code"}
 }
 
 func (s *Service) insertInvitedUser(ctx context.Context, codeHash []byte, user *domain.User) error {

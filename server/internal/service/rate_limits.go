@@ -21,10 +21,15 @@ const (
 // buildRateLimits limits an action by its target, usually an account, and by the client's address.
 // The target need not exist, so a 429 reveals nothing about it.
 func (s *Service) buildRateLimits(action, target, clientAddress string) []postgres.RateLimit {
-	return []postgres.RateLimit{
-		{KeyHash: s.signer.Hash(action + " target " + target), MaxCount: maxTargetAttempts},
-		{KeyHash: s.signer.Hash(action + " address " + clientAddress), MaxCount: maxAddressAttempts},
-	}
+	return []postgres.RateLimit{s.buildTargetLimit(action, target), s.buildAddressLimit(action, clientAddress)}
+}
+
+func (s *Service) buildTargetLimit(action, target string) postgres.RateLimit {
+	return postgres.RateLimit{KeyHash: s.signer.Hash(action + " target " + target), MaxCount: maxTargetAttempts}
+}
+
+func (s *Service) buildAddressLimit(action, clientAddress string) postgres.RateLimit {
+	return postgres.RateLimit{KeyHash: s.signer.Hash(action + " address " + clientAddress), MaxCount: maxAddressAttempts}
 }
 
 // limitFailures runs attempt unless a limit is reached. The attempt is counted in advance, so that concurrent
