@@ -41,7 +41,8 @@ func normalizeTime(instant time.Time) time.Time {
 	return instant.UTC().Truncate(time.Microsecond)
 }
 
-// canonicalizePayload sorts the keys and cleans the texts. Anything but an object becomes null.
+// canonicalizePayload sorts the keys, cleans the texts and drops null fields, which mean the same as absent ones.
+// Anything but an object becomes null.
 func canonicalizePayload(payload json.RawMessage) json.RawMessage {
 	var fields map[string]any
 	decoder := json.NewDecoder(bytes.NewReader(payload))
@@ -50,8 +51,11 @@ func canonicalizePayload(payload json.RawMessage) json.RawMessage {
 		return json.RawMessage("null")
 	}
 	for name, value := range fields {
-		if text, ok := value.(string); ok {
-			fields[name] = CleanText(text)
+		switch value := value.(type) {
+		case nil:
+			delete(fields, name)
+		case string:
+			fields[name] = CleanText(value)
 		}
 	}
 	canonical, err := json.Marshal(fields)

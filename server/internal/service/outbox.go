@@ -61,20 +61,34 @@ func (b *outboxBatch) receive(item *domain.DecodedItem) error {
 		b.addToResponse(item)
 		return nil
 	}
-	review, wasRejected := b.reviews.get(item.GetReviewID(b.actor.UserID))
-	if wasRejected && review.IsDiscarded() {
-		return domain.NewError(domain.CodeAlreadyResolved, "an Admin resolved the rejected record as %s", review.Resolution)
+	reviews := b.listRejections(item)
+	for _, review := range reviews {
+		if review.IsDiscarded() {
+			return domain.NewError(domain.CodeAlreadyResolved, "an Admin resolved the rejected record as %s", review.Resolution)
+		}
 	}
 	if err := b.apply(item); err != nil {
 		return err
 	}
 	b.receipts.put(item.ID, domain.OutboxReceipt{ItemID: item.ID, Digest: item.Digest})
 	b.addToResponse(item)
-	if wasRejected && review.IsOpen() {
-		review.Resolve(domain.ResolutionAccept, "", nil, b.now)
-		b.reviews.put(review.ID, review)
+	for _, review := range reviews {
+		if review.IsOpen() {
+			review.Resolve(domain.ResolutionAccept, "", nil, b.now)
+			b.reviews.put(review.ID, review)
+		}
 	}
 	return nil
+}
+
+// listRejections returns the review items that keep earlier attempts at item.
+func (b *outboxBatch) listRejections(item *domain.DecodedItem) (reviews []domain.Review) {
+	for _, id := range []uuid.UUID{item.GetReviewID(b.actor.UserID), item.GetConflictReviewID()} {
+		if review, exists := b.reviews.get(id); exists {
+			reviews = append(reviews, review)
+		}
+	}
+	return reviews
 }
 
 // apply changes nothing when it returns an error.
@@ -118,7 +132,7 @@ func (b *outboxBatch) keepRejectedItem(item *domain.DecodedItem, rejection *doma
 	kind := domain.ReviewRejectedPayment
 	if rejection.Code == domain.CodeRecordedAfterDeactivation {
 		kind = domain.ReviewRecordedAfterDeactivation
-	} else if !item.CarriesMoney() {
+	} else if rejection.Code == domain.CodeAlreadyResolved || !item.CarriesMoney() {
 		return
 	}
 	id := item.GetReviewID(b.actor.UserID)

@@ -71,7 +71,12 @@ func (s *Service) applyRejectedItem(tx *postgres.Tx, review *domain.Review) erro
 		return err
 	}
 	sender.DeactivatedAt = nil
-	items := []domain.DecodedItem{domain.DecodeItem(*review.RejectedItem, sender.ID, s.now())}
+	item := *review.RejectedItem
+	if review.Rejection.Code == domain.CodeIDConflict {
+		// If only the item's id was taken, a new one lets the record in. A taken record id is still refused.
+		item.ID = review.ID
+	}
+	items := []domain.DecodedItem{domain.DecodeItem(item, sender.ID, s.now())}
 	batch := newOutboxBatch(sender.Actor(), items, s.now())
 	if err := batch.load(tx); err != nil {
 		return err
