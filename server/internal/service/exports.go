@@ -37,7 +37,9 @@ type tableSource struct {
 	userNames map[uuid.UUID]string
 }
 
-var tableBuilders = map[string]func(tableSource) (spreadsheet.Table, error){
+type tableBuilder func(tableSource) (spreadsheet.Table, error)
+
+var tableBuilders = map[string]tableBuilder{
 	"payments":   buildPaymentsTable,
 	"agreements": buildAgreementsTable,
 	"customers":  buildCustomersTable,
@@ -57,6 +59,10 @@ func (s *Service) WriteExport(ctx context.Context, actor domain.Actor, request E
 		return s.writeMonthSummary(ctx, actor, request, output)
 	}
 
+	return runFileJob(ctx, s.exportSlots, func() error { return s.writeRecords(ctx, actor, request, buildTable, output) })
+}
+
+func (s *Service) writeRecords(ctx context.Context, actor domain.Actor, request ExportRequest, buildTable tableBuilder, output io.Writer) error {
 	if err := s.auditExport(ctx, actor, request); err != nil {
 		return err
 	}

@@ -25,10 +25,18 @@ type ImportResult struct {
 }
 
 // ImportAgreements imports all of a file's new rows in one transaction, or nothing if any row has a problem.
-func (s *Service) ImportAgreements(ctx context.Context, actor domain.Actor, request ImportRequest) (ImportResult, error) {
+func (s *Service) ImportAgreements(ctx context.Context, actor domain.Actor, request ImportRequest) (result ImportResult, err error) {
 	if err := actor.RequireAdmin(); err != nil {
-		return ImportResult{}, err
+		return result, err
 	}
+	err = runFileJob(ctx, s.importSlots, func() (err error) {
+		result, err = s.importFile(ctx, actor, request)
+		return err
+	})
+	return result, err
+}
+
+func (s *Service) importFile(ctx context.Context, actor domain.Actor, request ImportRequest) (ImportResult, error) {
 	// The file is parsed outside the firm's lock, which payments wait for.
 	file, err := s.parseImportFile(ctx, actor, request.Content)
 	if err != nil || len(file.Problems) > 0 {

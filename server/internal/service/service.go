@@ -5,6 +5,8 @@ import (
 	"context"
 	"time"
 
+	"golang.org/x/sync/semaphore"
+
 	"kakra/server/internal/auth"
 	"kakra/server/internal/domain"
 	"kakra/server/internal/notifications"
@@ -42,6 +44,9 @@ type Service struct {
 	photos    PhotoStore
 	mailer    Mailer
 	clock     func() time.Time
+
+	importSlots *semaphore.Weighted
+	exportSlots *semaphore.Weighted
 }
 
 // New returns a Service.
@@ -54,6 +59,9 @@ func New(options Options) *Service {
 		photos:    options.Photos,
 		mailer:    options.Mailer,
 		clock:     options.Clock,
+
+		importSlots: semaphore.NewWeighted(maxConcurrentImports),
+		exportSlots: semaphore.NewWeighted(maxConcurrentExports),
 	}
 }
 
