@@ -19,7 +19,8 @@ func parsePhone(text string) (string, error) {
 	if shortenedNumberPattern.MatchString(text) {
 		return "", errShortenedNumber
 	}
-	phone, err := domain.NormalizePhone("phone", strings.TrimSuffix(text, ".0"))
+	// '024… and ="024…" are the usual ways to stop a spreadsheet from dropping the zero.
+	phone, err := domain.NormalizePhone("phone", strings.TrimSuffix(strings.Trim(text, `'="`), ".0"))
 	if err != nil {
 		return "", valueError("is not a phone number. Enter one number of 10 digits, like 024 123 4567.")
 	}

@@ -61,6 +61,7 @@ func TestParseDate_AcceptsTypedForms(t *testing.T) {
 	for _, text := range []string{
 		"2026-09-03", "2026/09/03", "03/09/2026", "3/9/26", "03.09.2026", "3 Sep 2026", "03-SEP-26", "3rd Sept. 2026",
 		"3 September, 2026", "Sep 3, 2026", "03/09/2026 14:30", "2026-09-03T00:00:00Z", "46268", "46268.75",
+		"Thursday, 3 September 2026", "Thursday, September 3, 2026", "Thu 03 Sep 2026",
 	} {
 		t.Run(text, func(t *testing.T) {
 			actual, err := parseDate(text, false)
@@ -80,6 +81,17 @@ func TestParseDate_NamesCauseOfRefusal(t *testing.T) {
 			_, err := parseDate(text, false)
 
 			assert.ErrorContains(t, err, expected)
+		})
+	}
+}
+
+func TestParsePhone_AcceptsSpreadsheetForms(t *testing.T) {
+	for _, text := range []string{"241234567.0", "'0241234567", `="0241234567"`} {
+		t.Run(text, func(t *testing.T) {
+			actual, err := parsePhone(text)
+
+			require.NoError(t, err)
+			assert.Equal(t, "0241234567", actual)
 		})
 	}
 }
