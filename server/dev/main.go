@@ -101,10 +101,10 @@ func runServer(ctx context.Context, inbox *standins.SMTP, settings config.Config
 	server.Handler = addMailRoute(server.Handler, inbox)
 
 	if *benchmarkSize != "" {
-		return seedBenchmarkFirm(ctx, server.Service)
+		return seedBenchmarkFirm(ctx, server)
 	}
 	if *shouldSeed {
-		if err := seedDemoFirm(ctx, server.Service); err != nil {
+		if err := seedDemoFirm(ctx, server); err != nil {
 			return err
 		}
 	}

@@ -9,7 +9,7 @@ import (
 	"time"
 
 	"kakra/server/dev/generator"
-	"kakra/server/internal/service"
+	"kakra/server/internal/app"
 )
 
 var (
@@ -17,9 +17,8 @@ var (
 	benchmarkSeed = flag.Uint64("benchmark-seed", 1, "the seed of the benchmark firm")
 )
 
-func seedDemoFirm(ctx context.Context, svc *service.Service) error {
-	// An interrupted seed would leave half a firm, which the next start would take as complete.
-	logins, err := generator.Generate(context.WithoutCancel(ctx), svc, generator.DemoProfile, time.Now())
+func seedDemoFirm(ctx context.Context, server *app.App) error {
+	logins, err := generator.Generate(ctx, server.Service, server.Store.Pool(), generator.DemoProfile, time.Now())
 	if err != nil {
 		return err
 	}
@@ -31,12 +30,12 @@ func seedDemoFirm(ctx context.Context, svc *service.Service) error {
 	return nil
 }
 
-func seedBenchmarkFirm(ctx context.Context, svc *service.Service) error {
+func seedBenchmarkFirm(ctx context.Context, server *app.App) error {
 	profile, err := generator.NewBenchmarkProfile(*benchmarkSize, *benchmarkSeed)
 	if err != nil {
 		return err
 	}
-	logins, err := generator.Generate(ctx, svc, profile, time.Now())
+	logins, err := generator.Generate(ctx, server.Service, server.Store.Pool(), profile, time.Now())
 	if err != nil {
 		return err
 	}

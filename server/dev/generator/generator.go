@@ -4,9 +4,12 @@ package generator
 
 import (
 	"context"
+	"database/sql"
 	"fmt"
 	"slices"
 	"time"
+
+	"github.com/google/uuid"
 
 	"kakra/server/internal/domain"
 	"kakra/server/internal/service"
@@ -14,6 +17,8 @@ import (
 
 // Password is the password of every generated user.
 const Password = "kakra-demo"
+
+const emailExistsCondition = "EXISTS (SELECT FROM users WHERE email = $1)"
 
 // Profile describes a firm to generate.
 type Profile struct {
@@ -51,21 +56,36 @@ type Logins struct {
 }
 
 // Generate creates the firm with a history that ends at now, unless its Admin already exists.
-func Generate(ctx context.Context, svc *service.Service, profile Profile, now time.Time) (Logins, error) {
+// The users get their emails last, so an interrupted run leaves a firm that no login reaches, and the next starts afresh.
+func Generate(ctx context.Context, svc *service.Service, database *sql.DB, profile Profile, now time.Time) (Logins, error) {
 	logins := buildLogins(profile)
-	openingTime := domain.DateOf(now).AddDays(-profile.HistoryDayCount - 1).Time()
-
-	staff, err := createStaff(ctx, svc.WithClock(func() time.Time { return openingTime }), profile, logins)
-	if domain.HasCode(err, domain.CodeAccountExists) {
-		return logins, nil
+	var exists bool
+	if err := database.QueryRowContext(ctx, "SELECT "+emailExistsCondition, logins.Admin.Email).Scan(&exists); err != nil || exists {
+		return logins, err
 	}
+
+	draft := profile
+	draft.EmailDomain = uuid.NewString() + ".invalid"
+	firmID, err := createFirm(ctx, svc, draft, now)
 	if err != nil {
-		return Logins{}, fmt.Errorf("create the users of %s: %w", profile.FirmName, err)
+		return Logins{}, fmt.Errorf("generate %s: %w", profile.FirmName, err)
+	}
+	// Another process may have generated the firm meanwhile.
+	_, err = database.ExecContext(ctx, "UPDATE users SET email = replace(email, $2, $3) WHERE firm_id = $4 AND NOT "+emailExistsCondition,
+		logins.Admin.Email, draft.EmailDomain, profile.EmailDomain, firmID)
+	return logins, err
+}
+
+func createFirm(ctx context.Context, svc *service.Service, profile Profile, now time.Time) (firmID uuid.UUID, err error) {
+	openingTime := domain.DateOf(now).AddDays(-profile.HistoryDayCount - 1).Time()
+	staff, err := createStaff(ctx, svc.WithClock(func() time.Time { return openingTime }), profile, buildLogins(profile))
+	if err != nil {
+		return uuid.Nil, fmt.Errorf("create the users: %w", err)
 	}
 	if err := replayEvents(ctx, svc, planHistory(profile, staff, now), profile, now); err != nil {
-		return Logins{}, fmt.Errorf("replay the history of %s: %w", profile.FirmName, err)
+		return uuid.Nil, fmt.Errorf("replay the history: %w", err)
 	}
-	return logins, recordSyncs(ctx, svc, staff.agents, now)
+	return staff.admin.FirmID, recordSyncs(ctx, svc, staff.agents, now)
 }
 
 func planHistory(profile Profile, staff staff, now time.Time) []event {

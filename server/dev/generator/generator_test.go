@@ -1,6 +1,7 @@
 package generator
 
 import (
+	"context"
 	"testing"
 	"time"
 
@@ -31,7 +32,7 @@ func TestGenerate_DemoFirmFillsTheDashboard(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 
-	logins, err := Generate(t.Context(), server.Service, DemoProfile, server.Clock.Now())
+	logins, err := Generate(t.Context(), server.Service, server.SQL, DemoProfile, server.Clock.Now())
 	require.NoError(t, err)
 
 	admin := server.StartSession("/auth/login", apitest.Object{"email": logins.Admin.Email, "password": logins.Admin.Password})
@@ -52,12 +53,35 @@ func TestGenerate_RepeatAddsNothing(t *testing.T) {
 	}
 
 	for range 2 {
-		_, err := Generate(t.Context(), server.Service, profile, server.Clock.Now())
+		_, err := Generate(t.Context(), server.Service, server.SQL, profile, server.Clock.Now())
 		require.NoError(t, err)
 	}
 
 	admin := server.StartSession("/auth/login", apitest.Object{"email": "admin@small.example", "password": Password})
 	assert.Equal(t, 6, apitest.Decode[api.Analytics](admin.Get("/analytics")).AgreementCount)
+}
+
+func TestGenerate_StartsAfreshAfterAnInterruption(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	profile := Profile{
+		FirmName: "Interrupted", EmailDomain: "interrupted.example", AgentCount: 1, CustomerCount: 20, AgreementCount: 30,
+		HistoryDayCount: 60, SyncIntervalDays: 1,
+	}
+	ctx, interrupt := context.WithCancel(t.Context())
+	go func() {
+		defer interrupt()
+		for hasFirm := false; !hasFirm && ctx.Err() == nil; {
+			_ = server.SQL.QueryRow(`SELECT EXISTS (SELECT FROM firms WHERE name = $1)`, profile.FirmName).Scan(&hasFirm)
+		}
+	}()
+	_, _ = Generate(ctx, server.Service, server.SQL, profile, server.Clock.Now())
+
+	logins, err := Generate(t.Context(), server.Service, server.SQL, profile, server.Clock.Now())
+	require.NoError(t, err)
+
+	admin := server.StartSession("/auth/login", apitest.Object{"email": logins.Admin.Email, "password": Password})
+	assert.Equal(t, 30, apitest.Decode[api.Analytics](admin.Get("/analytics")).AgreementCount)
 }
 
 func TestPlanHistory_TypicalFirmHasTheStatedRecordCounts(t *testing.T) {
