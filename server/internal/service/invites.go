@@ -38,7 +38,7 @@ func (s *Service) CreateInvite(ctx context.Context, actor domain.Actor, login do
 		CreatedBy: actor.UserID,
 		ExpiresAt: s.now().Add(inviteLifetime),
 	}
-	return invite, s.write(ctx, actor, func(tx *postgres.Tx) error {
+	return invite, s.writeAsAdmin(ctx, actor, func(tx *postgres.Tx) error {
 		return tx.ReplaceInvite(invite, s.signer.HashCode(invite.Code))
 	})
 }
@@ -59,7 +59,7 @@ func (s *Service) requireUnusedLogin(ctx context.Context, login domain.Login) er
 
 // ListInvites returns the invites that can still be accepted.
 func (s *Service) ListInvites(ctx context.Context, actor domain.Actor) (invites []domain.Invite, err error) {
-	err = s.read(ctx, actor, func(tx *postgres.Tx) error {
+	err = s.readAsAdmin(ctx, actor, func(tx *postgres.Tx) error {
 		invites, err = tx.ListInvites(s.now())
 		return err
 	})
@@ -68,7 +68,7 @@ func (s *Service) ListInvites(ctx context.Context, actor domain.Actor) (invites 
 
 // RevokeInvite makes the invite's code unusable.
 func (s *Service) RevokeInvite(ctx context.Context, actor domain.Actor, id uuid.UUID) error {
-	return s.write(ctx, actor, func(tx *postgres.Tx) error { return tx.DeleteInvite(id) })
+	return s.writeAsAdmin(ctx, actor, func(tx *postgres.Tx) error { return tx.DeleteInvite(id) })
 }
 
 // AcceptInvite answers unknown, used, revoked and expired codes alike.

@@ -26,7 +26,7 @@ func (s *Service) UpdateProfile(ctx context.Context, actor domain.Actor, name st
 
 // SetUserStatus keeps the time of an earlier deactivation, which decides the fate of the user's unsent records.
 func (s *Service) SetUserStatus(ctx context.Context, actor domain.Actor, userID uuid.UUID, status domain.UserStatus) error {
-	_, err := s.editUser(ctx, actor, userID, func(tx *postgres.Tx, user *domain.User) error {
+	return s.editUserAsAdmin(ctx, actor, userID, func(tx *postgres.Tx, user *domain.User) error {
 		changes := domain.AuditChanges{}.Compare("status", user.Status(), status)
 		if len(changes) == 0 {
 			return nil
@@ -40,12 +40,11 @@ func (s *Service) SetUserStatus(ctx context.Context, actor domain.Actor, userID 
 		}
 		return s.auditUser(tx, actor, domain.AuditStatusChanged, *user, changes)
 	})
-	return err
 }
 
 // SetUserRole applies to the user's next request.
 func (s *Service) SetUserRole(ctx context.Context, actor domain.Actor, userID uuid.UUID, role domain.Role) error {
-	_, err := s.editUser(ctx, actor, userID, func(tx *postgres.Tx, user *domain.User) error {
+	return s.editUserAsAdmin(ctx, actor, userID, func(tx *postgres.Tx, user *domain.User) error {
 		changes := domain.AuditChanges{}.Compare("role", user.Role, role)
 		if len(changes) == 0 {
 			return nil
@@ -58,16 +57,14 @@ func (s *Service) SetUserRole(ctx context.Context, actor domain.Actor, userID uu
 		}
 		return s.auditUser(tx, actor, domain.AuditRoleChanged, *user, changes)
 	})
-	return err
 }
 
 // SignOutUser revokes the user's tokens. Their phones delete the firm's data at their next request.
 func (s *Service) SignOutUser(ctx context.Context, actor domain.Actor, userID uuid.UUID) error {
-	_, err := s.editUser(ctx, actor, userID, func(tx *postgres.Tx, user *domain.User) error {
+	return s.editUserAsAdmin(ctx, actor, userID, func(tx *postgres.Tx, user *domain.User) error {
 		user.RevokeTokens(s.now())
 		return s.auditUser(tx, actor, domain.AuditUserSignedOut, *user, nil)
 	})
-	return err
 }
 
 // IssueResetCode refuses the actor's own account: a token alone must not be enough to change its password.
@@ -75,7 +72,7 @@ func (s *Service) IssueResetCode(ctx context.Context, actor domain.Actor, userID
 	if userID == actor.UserID {
 		return resetCode, domain.NewValidationError("id", "id must be another user's; use /auth/change-password")
 	}
-	err = s.write(ctx, actor, func(tx *postgres.Tx) error {
+	err = s.writeAsAdmin(ctx, actor, func(tx *postgres.Tx) error {
 		user, err := tx.GetUser(userID)
 		if err != nil {
 			return err
@@ -90,6 +87,14 @@ func (s *Service) IssueResetCode(ctx context.Context, actor domain.Actor, userID
 		return s.auditUser(tx, actor, domain.AuditResetCodeIssued, user, nil)
 	})
 	return resetCode, err
+}
+
+func (s *Service) editUserAsAdmin(ctx context.Context, actor domain.Actor, userID uuid.UUID, edit userEdit) error {
+	if err := actor.RequireAdmin(); err != nil {
+		return err
+	}
+	_, err := s.editUser(ctx, actor, userID, edit)
+	return err
 }
 
 // editUser saves the edited user and has their /live connections check their tokens again.
