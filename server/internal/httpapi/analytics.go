@@ -3,8 +3,6 @@ package httpapi
 import (
 	"context"
 
-	"github.com/oapi-codegen/runtime/types"
-
 	"kakra/server/api"
 	"kakra/server/internal/domain"
 )
@@ -35,13 +33,6 @@ func (h *Handler) GetAnalytics(ctx context.Context, request api.GetAnalyticsRequ
 		DelinquencyTrend:          convertList(analytics.DelinquencyTrend, toDatedRate),
 		Forecast:                  convertList(analytics.Forecast, toDatedAmount),
 	}, err
-}
-
-func fromOptionalDate(date *types.Date) *domain.Date {
-	if date == nil {
-		return nil
-	}
-	return new(domain.DateOf(date.Time))
 }
 
 func toWeeklyCollection(point domain.DatedAmount) api.WeeklyCollection {

@@ -36,6 +36,13 @@ func toOptionalDate(date *domain.Date) *types.Date {
 	return new(toDate(*date))
 }
 
+func fromOptionalDate(date *types.Date) *domain.Date {
+	if date == nil {
+		return nil
+	}
+	return new(domain.DateOf(date.Time))
+}
+
 func toCoordinates(location *domain.Location) (lat, lng *float64) {
 	if location == nil {
 		return nil, nil

@@ -19,11 +19,7 @@ func (h *Handler) CreateInvite(ctx context.Context, request api.CreateInviteRequ
 // ListInvites implements GET /invites.
 func (h *Handler) ListInvites(ctx context.Context, _ api.ListInvitesRequestObject) (api.ListInvitesResponseObject, error) {
 	invites, err := h.service.ListInvites(ctx, getActor(ctx))
-	items := make([]api.Invite, len(invites))
-	for index, invite := range invites {
-		items[index] = toInvite(invite)
-	}
-	return api.ListInvites200JSONResponse{Items: items}, err
+	return api.ListInvites200JSONResponse{Items: convertList(invites, toInvite)}, err
 }
 
 // RevokeInvite implements DELETE /invites/{id}.

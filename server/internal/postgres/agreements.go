@@ -79,7 +79,7 @@ func (tx *Tx) FindAgreements(ids []uuid.UUID) (map[uuid.UUID]domain.Agreement, e
 
 // ListAgreementsAfter returns one page in order of id. The first page is after uuid.Nil.
 func (tx *Tx) ListAgreementsAfter(afterID uuid.UUID, limit int) ([]domain.Agreement, error) {
-	return listRecordsAfter(tx, agreementsTable, afterID, limit, tx.decodeAgreement)
+	return findRecords(tx.from(agreementsTable).Where("id > ?", afterID).Order("id").Limit(limit), tx.decodeAgreement)
 }
 
 // ListCustomerAgreements returns a customer's agreements, oldest sale first.

@@ -35,7 +35,7 @@ func (tx *Tx) CountOpenAgreementsByCollector() (map[uuid.UUID]int, error) {
 
 // CountOpenTasksByAssignee omits assignees who have none.
 func (tx *Tx) CountOpenTasksByAssignee() (map[uuid.UUID]int, error) {
-	return countByUser(tx.from("tasks").Where("status = 'open'"), "assignee_id")
+	return countByUser(tx.from(tasksTable).Where("status = 'open'"), "assignee_id")
 }
 
 // CountOpenReviews returns the number of review items that need a decision.
@@ -46,7 +46,7 @@ func (tx *Tx) CountOpenReviews() (count int64, err error) {
 
 // CountUnconfirmedHandovers returns the number of handovers that an Admin has yet to count.
 func (tx *Tx) CountUnconfirmedHandovers() (count int64, err error) {
-	err = tx.from("handovers").Where("confirmed_at IS NULL").Count(&count).Error
+	err = tx.from(handoversTable).Where("confirmed_at IS NULL").Count(&count).Error
 	return count, err
 }
 

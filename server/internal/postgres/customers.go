@@ -46,8 +46,3 @@ func (tx *Tx) GetCustomer(id uuid.UUID) (domain.Customer, error) {
 func (tx *Tx) FindCustomers(ids []uuid.UUID) (map[uuid.UUID]domain.Customer, error) {
 	return findRecordsByID(tx, customersTable, ids, tx.decodeCustomer)
 }
-
-// ListCustomersAfter returns one page in order of id. The first page is after uuid.Nil.
-func (tx *Tx) ListCustomersAfter(afterID uuid.UUID, limit int) ([]domain.Customer, error) {
-	return listRecordsAfter(tx, customersTable, afterID, limit, tx.decodeCustomer)
-}

@@ -121,13 +121,6 @@ func (tx *Tx) filterFigures(filter domain.FiguresFilter) *gorm.DB {
 	return whereIfSet(query, "date <= ?", filter.To)
 }
 
-func whereIfSet[Value any](query *gorm.DB, condition string, value *Value) *gorm.DB {
-	if value == nil {
-		return query
-	}
-	return query.Where(condition, *value)
-}
-
 func findDailyFigures(query *gorm.DB) (domain.DailyFigures, error) {
 	var rows []dailyFiguresRow
 	err := query.Find(&rows).Error

@@ -23,7 +23,7 @@ type inviteRow struct {
 
 func (inviteRow) TableName() string { return "invites" }
 
-func (tx *Tx) toInvite(row inviteRow) (domain.Invite, error) {
+func (tx *Tx) decodeInvite(row *inviteRow) (domain.Invite, error) {
 	code, err := tx.decrypt(row.EncryptedCode)
 	return domain.Invite{
 		ID:        row.ID,
@@ -48,24 +48,12 @@ func (tx *Tx) GetInviteByCode(codeHash []byte, now time.Time) (domain.Invite, er
 	if err := tx.scope().Where("code_hash = ? AND expires_at > ?", codeHash, now).Take(&row).Error; err != nil {
 		return domain.Invite{}, mapNotFound(err, "code")
 	}
-	return tx.toInvite(row)
+	return tx.decodeInvite(&row)
 }
 
 // ListInvites returns the invites that have not expired at now, newest first.
 func (tx *Tx) ListInvites(now time.Time) ([]domain.Invite, error) {
-	var rows []inviteRow
-	if err := tx.scope().Where("expires_at > ?", now).Order("expires_at DESC").Find(&rows).Error; err != nil {
-		return nil, err
-	}
-	invites := make([]domain.Invite, len(rows))
-	for index, row := range rows {
-		invite, err := tx.toInvite(row)
-		if err != nil {
-			return nil, err
-		}
-		invites[index] = invite
-	}
-	return invites, nil
+	return findRecords(tx.scope().Where("expires_at > ?", now).Order("expires_at DESC"), tx.decodeInvite)
 }
 
 // ReplaceInvite inserts the invite and deletes the firm's earlier ones for the same login.

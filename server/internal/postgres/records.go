@@ -63,13 +63,6 @@ func getRecord[Row identifiedRow, Record any](tx *Tx, table string, id uuid.UUID
 	return record, err
 }
 
-// listRecordsAfter returns one page of table in order of id.
-func listRecordsAfter[Row, Record any](
-	tx *Tx, table string, afterID uuid.UUID, limit int, decode func(*Row) (Record, error),
-) ([]Record, error) {
-	return findRecords(tx.from(table).Where("id > ?", afterID).Order("id").Limit(limit), decode)
-}
-
 // findPage returns the limit newest rows of query whose created_number is below beforeNumber, or the newest of all for 0.
 func findPage[Row interface{ getCreatedNumber() int64 }, Record any](
 	query *gorm.DB, beforeNumber int64, limit int, decode func(*Row) (Record, error),
@@ -157,4 +150,11 @@ func encryptUnlessZero[Value comparable](tx *Tx, value Value) ([]byte, error) {
 		return nil, nil
 	}
 	return tx.encryptJSON(value)
+}
+
+func whereIfSet[Value any](query *gorm.DB, condition string, value *Value) *gorm.DB {
+	if value == nil {
+		return query
+	}
+	return query.Where(condition, *value)
 }

@@ -57,11 +57,7 @@ func (tx *Tx) FindTasks(ids []uuid.UUID) (map[uuid.UUID]domain.Task, error) {
 // ListTasks returns tasks by due date. A nil assigneeID or status matches every task.
 func (tx *Tx) ListTasks(assigneeID *uuid.UUID, status *domain.TaskStatus) ([]domain.Task, error) {
 	query := tx.from(tasksTable).Order("due_date, id")
-	if assigneeID != nil {
-		query = query.Where("assignee_id = ?", *assigneeID)
-	}
-	if status != nil {
-		query = query.Where("status = ?", *status)
-	}
+	query = whereIfSet(query, "assignee_id = ?", assigneeID)
+	query = whereIfSet(query, "status = ?", status)
 	return findRecords(query, tx.decodeTask)
 }

@@ -32,11 +32,7 @@ func (s *Service) ListFeed(ctx context.Context, actor domain.Actor, query domain
 }
 
 func loadFeedNames(tx *postgres.Tx, items []domain.FeedItem) error {
-	customerIDs := make([]uuid.UUID, len(items))
-	for index := range items {
-		customerIDs[index] = items[index].CustomerID
-	}
-	customers, err := tx.FindCustomers(customerIDs)
+	customers, err := tx.FindCustomers(collectIDs(items, func(item *domain.FeedItem) uuid.UUID { return item.CustomerID }))
 	if err != nil {
 		return err
 	}

@@ -44,14 +44,6 @@ func (s *Service) PushOutbox(ctx context.Context, actor domain.Actor, request do
 	return response, err
 }
 
-// toRejection separates the rejection of one item from a failure of the whole request.
-func toRejection(err error) (*domain.Error, error) {
-	if rejection, ok := errors.AsType[*domain.Error](err); ok {
-		return rejection, nil
-	}
-	return nil, err
-}
-
 // receive accepts a repeat without applying it again, and refuses a record that an Admin discarded.
 func (b *outboxBatch) receive(item *domain.DecodedItem) error {
 	if receipt, isRepeat := b.receipts.get(item.ID); isRepeat {
@@ -79,16 +71,6 @@ func (b *outboxBatch) receive(item *domain.DecodedItem) error {
 		}
 	}
 	return nil
-}
-
-// listRejections returns the review items that keep earlier attempts at item.
-func (b *outboxBatch) listRejections(item *domain.DecodedItem) (reviews []domain.Review) {
-	for _, id := range []uuid.UUID{item.GetReviewID(b.actor.UserID), item.GetConflictReviewID()} {
-		if review, exists := b.reviews.get(id); exists {
-			reviews = append(reviews, review)
-		}
-	}
-	return reviews
 }
 
 // apply changes nothing when it returns an error.
@@ -125,34 +107,6 @@ func (b *outboxBatch) apply(item *domain.DecodedItem) error {
 	default:
 		return errors.New("the decoded payload has an unknown type")
 	}
-}
-
-// keepRejectedItem stores money, and anything dated after deactivation, as one review item.
-func (b *outboxBatch) keepRejectedItem(item *domain.DecodedItem, rejection *domain.Error) {
-	kind := domain.ReviewRejectedPayment
-	if rejection.Code == domain.CodeRecordedAfterDeactivation {
-		kind = domain.ReviewRecordedAfterDeactivation
-	} else if rejection.Code == domain.CodeAlreadyResolved || !item.CarriesMoney() {
-		return
-	}
-	id := item.GetReviewID(b.actor.UserID)
-	if rejection.Code == domain.CodeIDConflict {
-		id = item.GetConflictReviewID()
-	}
-	review, exists := b.reviews.get(id)
-	if !exists {
-		review = domain.Review{ID: id, Entity: item.Entity, RecordID: item.RecordID, AgentID: b.actor.UserID, CreatedAt: b.now}
-	}
-	if review.IsOpen() {
-		review.Kind, review.RejectedItem, review.Rejection = kind, &item.OutboxItem, rejection
-		b.reviews.put(id, review)
-	}
-}
-
-func newConflictError(field string, id uuid.UUID) error {
-	err := domain.NewError(domain.CodeIDConflict, "%s %s was already accepted with different content", field, id)
-	err.Field = field
-	return err
 }
 
 // applyRouteItem applies one write that came through a route of its own, by the rules of the outbox.

@@ -73,3 +73,11 @@ func (o *orderedIDs) add(id uuid.UUID) {
 		o.values = append(o.values, id)
 	}
 }
+
+func collectIDs[Record any](records []Record, getID func(*Record) uuid.UUID) []uuid.UUID {
+	ids := make([]uuid.UUID, len(records))
+	for index := range records {
+		ids[index] = getID(&records[index])
+	}
+	return ids
+}

@@ -81,11 +81,3 @@ func addReviewUsers(tx *postgres.Tx, summaries []domain.ReviewSummary) error {
 	}
 	return err
 }
-
-func collectIDs[Record any](records []Record, getID func(*Record) uuid.UUID) []uuid.UUID {
-	ids := make([]uuid.UUID, len(records))
-	for index := range records {
-		ids[index] = getID(&records[index])
-	}
-	return ids
-}

@@ -8,7 +8,6 @@ import (
 	"golang.org/x/sync/semaphore"
 
 	"kakra/server/internal/auth"
-	"kakra/server/internal/domain"
 	"kakra/server/internal/notifications"
 	"kakra/server/internal/postgres"
 )
@@ -85,17 +84,4 @@ func (s *Service) DeleteExpiredRecords(ctx context.Context) error {
 // now has PostgreSQL's precision, so that a time is equal before and after it is stored.
 func (s *Service) now() time.Time {
 	return s.clock().UTC().Truncate(time.Microsecond)
-}
-
-// write runs fn under the firm's lock and notifies the firm's /live connections after the commit.
-func (s *Service) write(ctx context.Context, actor domain.Actor, fn func(tx *postgres.Tx) error) error {
-	if err := s.store.Write(ctx, actor.FirmID, fn); err != nil {
-		return err
-	}
-	s.hub.Notify(actor.FirmID.String())
-	return nil
-}
-
-func (s *Service) read(ctx context.Context, actor domain.Actor, fn func(tx *postgres.Tx) error) error {
-	return s.store.Read(ctx, actor.FirmID, fn)
 }

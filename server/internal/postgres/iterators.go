@@ -24,12 +24,8 @@ func (tx *Tx) IterateAgreements() iter.Seq2[domain.Agreement, error] {
 // IteratePayments reads the payments counted between from and to, oldest first. A nil date is no limit.
 func (tx *Tx) IteratePayments(from, to *domain.Date) iter.Seq2[domain.Payment, error] {
 	query := tx.from(paymentsTable).Order("counted_date, recorded_at, created_number")
-	if from != nil {
-		query = query.Where("counted_date >= ?", *from)
-	}
-	if to != nil {
-		query = query.Where("counted_date <= ?", *to)
-	}
+	query = whereIfSet(query, "counted_date >= ?", from)
+	query = whereIfSet(query, "counted_date <= ?", to)
 	return iterateRecords(tx, "payments_cursor", query, tx.decodePayment)
 }
 
