@@ -11,17 +11,24 @@ import (
 	"kakra/server/internal/apitest"
 )
 
-func TestUpdateFirm_KeepsAbsentFieldsAndReachesWorkers(t *testing.T) {
+func TestUpdateFirm_KeepsAbsentFields(t *testing.T) {
+	t.Parallel()
+	admin := apitest.NewServer(t).CreateFirm().Admin
+
+	actual := apitest.Decode[api.Firm](admin.Put("/firm", apitest.Object{"phone": "0322021234"}))
+
+	assert.Equal(t, "Adom Electricals", actual.Name)
+	assert.Equal(t, 7, actual.GraceDays)
+}
+
+func TestUpdateFirm_ReachesWorkersInTheNextPull(t *testing.T) {
 	t.Parallel()
 	fixture := newSaleFixture(t)
 	cursor := getLatestCursor(fixture.worker)
 
 	fixture.admin.Put("/firm", apitest.Object{"phone": "+233 32 202 1234"}).RequireStatus(http.StatusOK)
 
-	actual := fixture.worker.Pull(cursor).Changes.Firm
-	assert.Equal(t, new("0322021234"), actual.Phone)
-	assert.Equal(t, "Adom Electricals", actual.Name)
-	assert.Equal(t, 7, actual.GraceDays)
+	assert.Equal(t, new("0322021234"), fixture.worker.Pull(cursor).Changes.Firm.Phone)
 }
 
 func TestUpdateFirm_GraceDaysRecomputesAgreements(t *testing.T) {

@@ -41,13 +41,21 @@ func TestConfirmHandover_ShortfallCarriesForward(t *testing.T) {
 	assert.EqualValues(t, 1500, *actual.CashHeldPesewas)
 }
 
-func TestConfirmHandover_CannotBeChangedOrUndone(t *testing.T) {
+func TestConfirmHandover_RefusesASecondCount(t *testing.T) {
 	t.Parallel()
 	fixture := newSaleFixture(t)
 	handover := fixture.declareHandover(20_000)
 	fixture.confirmHandover(handover, apitest.Object{"countedPesewas": 0}).RequireStatus(http.StatusNoContent)
 
 	fixture.confirmHandover(handover, apitest.Object{"countedPesewas": 20_000}).RequireError(http.StatusConflict, "already_confirmed")
+}
+
+func TestPushHandover_RepeatKeepsTheConfirmation(t *testing.T) {
+	t.Parallel()
+	fixture := newSaleFixture(t)
+	handover := fixture.declareHandover(20_000)
+	fixture.confirmHandover(handover, apitest.Object{"countedPesewas": 0}).RequireStatus(http.StatusNoContent)
+
 	actual := *fixture.worker.PushAccepted(handover.WithNewID()).Handovers
 
 	assert.Equal(t, new(int64(0)), actual[0].CountedPesewas)

@@ -11,7 +11,7 @@ import (
 	"kakra/server/internal/apitest"
 )
 
-func TestPutProduct_EditsAndRestoresAProduct(t *testing.T) {
+func TestPutProduct_ChangesOnlyTheFieldsThatItCarries(t *testing.T) {
 	t.Parallel()
 	fixture := newSaleFixture(t)
 	fixture.admin.PushAccepted(fixture.NewUpdate(fixture.product, apitest.Object{"archived": true, "defaultMarkupBasisPoints": 2500}))
