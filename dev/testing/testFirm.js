@@ -174,3 +174,12 @@ export function holdRequest(api, route) {
   });
   return {arrival, release};
 }
+
+/** Makes the fake API reject every item of each later push with this error code. */
+export function rejectOutboxItems(api, code) {
+  const error = {code, message: `rejected with ${code}`};
+  api.stubRoute('POST /outbox', ({body}) => ({
+    results: body.items.map(({id}) => ({id, status: 'rejected', error})),
+    changes: {},
+  }));
+}

@@ -22,6 +22,7 @@ export function createDepositEntry(agreement) {
     recordedAt: agreement.createdAt,
     countedDate: agreement.saleDate,
     isPending: agreement.isSalePending,
+    isRejected: agreement.isRejected,
     voidedAt: isRemoved ? agreement.cancelledAt : undefined,
     voidReason: isRemoved ? agreement.cancelReason : undefined,
   };

@@ -78,18 +78,31 @@ export function findPaymentWarning({
 }
 
 /**
- * Subtracts the later payments, so the result is right while older history is still syncing.
+ * False while a payment of the agreement is missing, as during a first sync.
+ * @type {(agreement: Schemas['Agreement'], customerPayments: Payment[]) => boolean}
+ */
+export function hasAllPayments(agreement, customerPayments) {
+  const {totalPaidPesewas, openingPaidPesewas = 0} = agreement;
+  const payments = listCountedPayments(agreement, customerPayments);
+  return openingPaidPesewas + sumAmounts(payments) === totalPaidPesewas;
+}
+
+function listCountedPayments(agreement, customerPayments) {
+  return customerPayments.filter(
+    payment => payment.agreementId === agreement.id && !payment.voidedAt,
+  );
+}
+
+/**
+ * customerPayments must include every payment that is later than payment.
  * @param {Schemas['Agreement']} agreement
  * @param {Payment} payment
  * @param {Payment[]} customerPayments
  * @returns {number} totalPaidPesewas as it stood just after payment.
  */
 export function getTotalPaidAfter(agreement, payment, customerPayments) {
-  const laterPayments = customerPayments.filter(
-    other =>
-      other.agreementId === agreement.id &&
-      !other.voidedAt &&
-      comparePayments(other, payment) > 0,
+  const laterPayments = listCountedPayments(agreement, customerPayments).filter(
+    other => comparePayments(other, payment) > 0,
   );
   return agreement.totalPaidPesewas - sumAmounts(laterPayments);
 }

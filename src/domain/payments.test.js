@@ -3,6 +3,7 @@ import {summarizeAgreement} from './ledger';
 import {
   findPaymentWarning,
   getTotalPaidAfter,
+  hasAllPayments,
   previewAllocation,
 } from './payments';
 
@@ -75,4 +76,18 @@ describe('getTotalPaidAfter', () => {
       getTotalPaidAfter(agreement, newPayment, [payment, newPayment]),
     ).toBe(50_000);
   });
+});
+
+test.each([
+  [{totalPaidPesewas: 30_000}, true],
+  [{totalPaidPesewas: 45_000}, false],
+  [{totalPaidPesewas: 45_000, openingPaidPesewas: 15_000}, true],
+])('hasAllPayments of %j with 300.00 in payments is %s', (fields, expected) => {
+  const payments = [
+    buildPayment({amountPesewas: 30_000}),
+    buildPayment({amountPesewas: 500, voidedAt: '2027-02-16T09:00:00Z'}),
+    buildPayment({amountPesewas: 700, agreementId: 'agreement-2'}),
+  ];
+
+  expect(hasAllPayments(buildAgreement(fields), payments)).toBe(expected);
 });

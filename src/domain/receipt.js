@@ -3,7 +3,7 @@ import {formatDate, formatDateTime} from './dates';
 import {listMoneyReceived} from './history';
 import {isAgreementOpen, summarizeAgreement} from './ledger';
 import {formatMoney} from './money';
-import {getPaymentDate, getTotalPaidAfter} from './payments';
+import {getPaymentDate, getTotalPaidAfter, hasAllPayments} from './payments';
 
 /** @typedef {import('./payments').Schemas} Schemas */
 /** @typedef {import('./payments').Payment & {kind?: 'deposit'}} Payment */
@@ -46,7 +46,7 @@ function listBalanceLines({balancePesewas, arrearsPesewas, nextDue}) {
  * @param {Schemas['Customer']} receipt.customer
  * @param {Schemas['Agreement']} receipt.agreement
  * @param {Payment} receipt.payment
- * @param {import('./ledger').AgreementSummary} receipt.summary
+ * @param {import('./ledger').AgreementSummary | null} receipt.summary Null leaves the balance out.
  * @returns {string}
  */
 export function buildReceiptText({
@@ -70,7 +70,8 @@ export function buildReceiptText({
     ),
     describeGoods(agreement.productName),
     payment.reference && messageStrings.reference(payment.reference),
-    ...(payment.voidedAt ? [messageStrings.voided] : listBalanceLines(summary)),
+    payment.voidedAt && messageStrings.voided,
+    ...(summary && !payment.voidedAt ? listBalanceLines(summary) : []),
   ]
     .filter(Boolean)
     .join('\n');
@@ -90,6 +91,7 @@ function describeAgreement(agreement, today) {
 
 /**
  * Covers the open agreements, or the completed ones when none is open.
+ * The latest payments are left out while any payment is missing.
  * @param {object} statement
  * @param {Schemas['Firm']} statement.firm
  * @param {Schemas['Customer']} statement.customer
@@ -108,7 +110,12 @@ export function buildStatementText({
   const statedAgreements = agreements.some(isAgreementOpen)
     ? agreements.filter(isAgreementOpen)
     : agreements.filter(agreement => !agreement.cancelledAt);
-  const paymentLines = listMoneyReceived(statedAgreements, payments)
+  const hasHistory = statedAgreements.every(agreement =>
+    hasAllPayments(agreement, payments),
+  );
+  const paymentLines = (
+    hasHistory ? listMoneyReceived(statedAgreements, payments) : []
+  )
     .filter(entry => !entry.voidedAt && entry.kind !== 'opening')
     .slice(0, STATEMENT_PAYMENT_COUNT)
     .map(

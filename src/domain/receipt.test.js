@@ -67,3 +67,14 @@ test('buildStatementText gives the balance and the payments that are not voided'
 
   expect(text.split('\n')).toEqual(expected);
 });
+
+test('buildStatementText lists no payments while one is missing', () => {
+  const text = buildStatementText({
+    ...PARTIES,
+    agreements: [buildAgreement({totalPaidPesewas: 45_000})],
+    payments: [buildPayment({amountPesewas: 30_000})],
+    today: '2027-02-20',
+  });
+
+  expect(text).not.toContain('Latest payments');
+});

@@ -59,6 +59,8 @@ export const receiptStrings = {
   receivedBy: 'Received by',
   location: 'GPS location',
   balance: 'Balance',
+  balanceUnknown:
+    'The balance is left out, because some of this customer’s payments are not on this phone yet.',
   nextDue: 'Next due',
   overdue: 'Still overdue',
   dueOn: (amount, date) => `${amount} on ${date}`,

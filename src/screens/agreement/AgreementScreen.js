@@ -86,10 +86,7 @@ const AgreementView = observer(function AgreementView({
         header={
           <>
             <SyncBanner />
-            <RejectionNotice
-              recordId={agreement.id}
-              formRoute={routes.NewSale}
-            />
+            <RejectionNotice recordId={agreement.id} showsCorrection />
             <AgreementCard
               agreement={agreement}
               subtitle={strings.soldOn(

@@ -91,10 +91,7 @@ export const PortfolioScreen = observer(function PortfolioScreen({
         header={
           <>
             <SyncBanner />
-            <RejectionNotice
-              recordId={customerId}
-              formRoute={routes.CustomerForm}
-            />
+            <RejectionNotice recordId={customerId} showsCorrection />
             <CustomerHeader customer={customer} />
             <AgreementCards agreements={agreements} />
             <SegmentedControl options={TABS} value={tab} onChange={setTab} />

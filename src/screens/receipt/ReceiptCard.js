@@ -69,6 +69,21 @@ function NextDueRow({summary: {nextDue, arrearsPesewas}, today}) {
   );
 }
 
+function BalanceRows({summary, today}) {
+  if (!summary) {
+    return <Text variant="secondary">{strings.balanceUnknown}</Text>;
+  }
+  return (
+    <>
+      <DetailRow
+        label={strings.balance}
+        value={formatMoney(summary.balancePesewas)}
+      />
+      {summary.nextDue && <NextDueRow summary={summary} today={today} />}
+    </>
+  );
+}
+
 export const ReceiptCard = observer(function ReceiptCard({receipt}) {
   const {users, clock, session} = useStores();
   const {firm, customer, agreement, payment, summary} = receipt;
@@ -93,13 +108,7 @@ export const ReceiptCard = observer(function ReceiptCard({receipt}) {
       {!payment.voidedAt && (
         <>
           <Divider isDashed />
-          <DetailRow
-            label={strings.balance}
-            value={formatMoney(summary.balancePesewas)}
-          />
-          {summary.nextDue && (
-            <NextDueRow summary={summary} today={clock.today} />
-          )}
+          <BalanceRows summary={summary} today={clock.today} />
         </>
       )}
     </Card>

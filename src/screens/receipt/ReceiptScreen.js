@@ -80,7 +80,10 @@ export const ReceiptScreen = observer(function ReceiptScreen({
         voidRequest={voidRequest}
         isNew={params.isNew}
       />
-      <RejectionNotice recordId={payment.id} formRoute={routes.LogPayment} />
+      <RejectionNotice
+        recordId={payment.kind === 'deposit' ? agreement.id : payment.id}
+        showsCorrection
+      />
       <ReceiptCard receipt={receipt} />
       <MistakeAction receipt={receipt} voidRequest={voidRequest} />
     </Screen>

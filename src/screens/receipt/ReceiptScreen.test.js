@@ -1,11 +1,16 @@
 import {screen} from '@testing-library/react-native';
 import {renderScreen} from '../../../dev/renderScreen';
 import {fillFields, pressButton} from '../../../dev/testing/screenActions';
-import {createTestSale, recordTestPayment} from '../../../dev/testing/testFirm';
+import {
+  createTestSale,
+  getUserStorage,
+  recordTestPayment,
+  rejectOutboxItems,
+} from '../../../dev/testing/testFirm';
 import {routes} from '../../constants/routes';
 
 // Opens the receipt of a payment of 300.00 that a payment of 150.00 followed.
-async function renderReceipt(role = 'worker') {
+async function renderReceipt(role = 'worker', {isHistoryReadable = true} = {}) {
   const app = await renderScreen(routes.Receipt, {
     role,
     prepare: async device => {
@@ -13,6 +18,11 @@ async function renderReceipt(role = 'worker') {
       const payment = await recordTestPayment(device, agreement, 30_000);
       await recordTestPayment(device, agreement, 15_000);
       await device.root.sync.syncNow();
+      if (!isHistoryReadable) {
+        jest
+          .spyOn(getUserStorage(device), 'getMany')
+          .mockRejectedValue(new Error('read failed'));
+      }
       return {customerId: customer.id, paymentId: payment.id};
     },
   });
@@ -81,4 +91,54 @@ test('shows the reason after an Admin voids the payment', async () => {
   await pressButton('Yes, void it');
 
   expect(await screen.findByText('Reason: Typed twice')).toBeOnTheScreen();
+});
+
+describe('when the history cannot be read', () => {
+  test('shows no balance', async () => {
+    await renderReceipt('worker', {isHistoryReadable: false});
+
+    expect(screen.getByText(/The balance is left out/)).toBeOnTheScreen();
+  });
+
+  test('sends no balance by SMS', async () => {
+    const {services} = await renderReceipt('worker', {
+      isHistoryReadable: false,
+    });
+
+    await pressButton('Send SMS');
+
+    expect(services.links.openedLinks[0].body).not.toMatch(
+      /Balance|Paid in full/,
+    );
+  });
+});
+
+test('offers the correction on the deposit receipt of a rejected sale', async () => {
+  await renderScreen(routes.Receipt, {
+    prepare: async device => {
+      const {customer, agreement} = await createTestSale(device, {
+        serialNumber: '1'.repeat(61),
+      });
+      return {customerId: customer.id, agreementId: agreement.id};
+    },
+  });
+
+  expect(
+    await screen.findByRole('button', {name: 'Correct'}),
+  ).toBeOnTheScreen();
+});
+
+test('offers no correction for a rejection that an edit cannot resolve', async () => {
+  await renderScreen(routes.Receipt, {
+    prepare: async ({api, device, root}) => {
+      const {customer, agreement} = await createTestSale(device);
+      rejectOutboxItems(api, 'recorded_after_deactivation');
+      const payment = await recordTestPayment(device, agreement, 30_000);
+      await root.sync.syncNow();
+      return {customerId: customer.id, paymentId: payment.id};
+    },
+  });
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/deactivated/);
+  expect(screen.queryByRole('button', {name: 'Correct'})).toBeNull();
 });

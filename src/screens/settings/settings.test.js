@@ -1,7 +1,11 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {renderScreen} from '../../../dev/renderScreen';
 import {fillFields, pressButton} from '../../../dev/testing/screenActions';
-import {createTestSale, recordTestPayment} from '../../../dev/testing/testFirm';
+import {
+  createTestSale,
+  recordTestPayment,
+  rejectOutboxItems,
+} from '../../../dev/testing/testFirm';
 import {routes} from '../../constants/routes';
 
 async function recordOfflinePayment({device}) {
@@ -96,11 +100,7 @@ test('offers no retry for a payment that the office has resolved', async () => {
   await renderScreen(routes.Settings, {
     prepare: async ({api, device, root}) => {
       const {agreement} = await createTestSale(device);
-      const error = {code: 'already_resolved', message: 'review is resolved'};
-      api.stubRoute('POST /outbox', ({body}) => ({
-        results: body.items.map(({id}) => ({id, status: 'rejected', error})),
-        changes: {},
-      }));
+      rejectOutboxItems(api, 'already_resolved');
       await recordTestPayment(device, agreement, 12_000);
       await root.sync.syncNow();
     },

@@ -2,28 +2,33 @@ import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {Notice} from '../../components';
 import {recordStrings} from '../../constants/strings/records';
-import {getErrorMessage} from '../../hooks/getErrorMessage';
 import {useStores} from '../../hooks/useStores';
 
-/** Says why the server refused a record. With formRoute it offers the form that corrects it. */
+import {describeOutboxItem} from '../settings/describeOutboxItem';
+
+/** Says why the server refused a record. With showsCorrection it offers the form, if an edit can help. */
 export const RejectionNotice = observer(function RejectionNotice({
   recordId,
-  formRoute,
+  showsCorrection,
 }) {
   const navigation = useNavigation();
-  const item = useStores().outbox.failedItems.find(
-    failed => failed.recordId === recordId && failed.status === 'rejected',
+  const root = useStores();
+  const item = root.outbox.failedItems.find(
+    failed => failed.recordId === recordId && failed.status !== 'failed',
   );
 
   if (!item) {
     return null;
   }
+  const {reason, correctionRoute} = describeOutboxItem(item, root);
   return (
     <Notice
       tone="danger"
-      message={recordStrings.rejected(getErrorMessage(item.lastError))}
-      actionLabel={formRoute && recordStrings.correct}
-      onAction={() => navigation.navigate(formRoute, {outboxItemId: item.id})}
+      message={recordStrings.rejected(reason)}
+      actionLabel={showsCorrection && correctionRoute && recordStrings.correct}
+      onAction={() =>
+        navigation.navigate(correctionRoute, {outboxItemId: item.id})
+      }
     />
   );
 });
