@@ -3,6 +3,8 @@ export const myCashStrings = {
   cashInHand: 'Cash in hand',
   awaiting: amount => `${amount} waiting to be counted`,
   withoutMomo: 'Mobile money is not included',
+  stillCounting:
+    'Today’s totals may be low until all payments have downloaded.',
   cashToday: 'Cash today',
   momoToday: 'Mobile money today',
   withDeposits: amount => `${amount} in deposits`,

@@ -5,6 +5,7 @@ export const workerHomeStrings = {
   profile: 'Your settings',
   collectedToday: 'Collected today',
   paymentCount: count => formatCount(count, 'payment'),
+  stillCounting: 'So far, still downloading',
   cashInHand: amount => `Cash in hand ${amount}`,
   tasks: 'Today’s tasks',
   seeAll: 'See all',

@@ -10,6 +10,7 @@ import {
   Columns,
   EmptyState,
   icons,
+  Notice,
   Screen,
   SegmentedControl,
   Text,
@@ -106,6 +107,7 @@ export const MyCashScreen = observer(function MyCashScreen({navigation}) {
               ]}
             />
             <TodayTotals totals={payments.todayTotals} />
+            {!sync.hasHistory && <Notice message={strings.stillCounting} />}
             <SegmentedControl options={TABS} value={tab} onChange={setTab} />
           </>
         }

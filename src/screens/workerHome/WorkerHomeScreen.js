@@ -122,7 +122,9 @@ export const WorkerHomeScreen = observer(function WorkerHomeScreen({
           label={strings.collectedToday}
           pesewas={collectedPesewas}
           tags={[
-            strings.paymentCount(paymentCount),
+            sync.hasHistory
+              ? strings.paymentCount(paymentCount)
+              : strings.stillCounting,
             strings.cashInHand(formatAmount(cash.heldPesewas)),
           ]}
           onPress={() => navigation.navigate(routes.MyCash)}
