@@ -1,12 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
 import {showToast} from '../../components';
 import {routes} from '../../constants/routes';
 import {customerFormStrings as strings} from '../../constants/strings/customers';
 import {customerSchema} from '../../domain/schemas/customer';
 import {useAppForm} from '../../hooks/useAppForm';
-import {useOutboxCorrection} from '../../hooks/useOutboxCorrection';
-import {useRecordId} from '../../hooks/useRecordId';
+import {useRecordEditor} from '../../hooks/useRecordEditor';
 import {useStores} from '../../hooks/useStores';
 
 const TEXT_FIELDS = ['fullName', 'phone', 'nationalId', 'addressText'];
@@ -16,29 +14,15 @@ function getDefaultValues(customer) {
   return {...Object.fromEntries(textValues), position: null, photoUri: null};
 }
 
-// Compares with the values that the form opened with, so that an edit synced meanwhile is not undone.
-function getChangedFields(values, initialValues) {
-  const changedValues = TEXT_FIELDS.map(name => [
-    name,
-    values[name] ?? '',
-  ]).filter(([name, text]) => text !== initialValues[name]);
-  return {...Object.fromEntries(changedValues), ...values.position};
-}
-
 /** Creates a customer, edits the one with customerId, or corrects a rejected outbox item. */
 export function useCustomerForm({customerId, isForSale}) {
   const navigation = useNavigation();
   const {customers, photos} = useStores();
-  const correction = useOutboxCorrection();
-  const newId = useRecordId();
-  const id = customerId ?? correction.item?.recordId ?? newId;
-  // The store applies a rejected create to its record, but not a rejected update.
-  const rejectedEdit =
-    correction.item?.op === 'update' && correction.item.payload;
-  const [initialValues] = useState(() =>
-    getDefaultValues({...customers.getById(id), ...rejectedEdit}),
+  const {id, initialRecord, saveRecord} = useRecordEditor(
+    customers,
+    customerId,
   );
-  const isNew = id === newId;
+  const isNew = !initialRecord;
 
   function continueWithCustomer(customer) {
     if (isForSale) {
@@ -52,33 +36,23 @@ export function useCustomerForm({customerId, isForSale}) {
     }
   }
 
-  async function attachPhoto(photoUri) {
+  async function saveCustomer({position, photoUri, ...fields}) {
+    const customer = await saveRecord({...fields, ...position});
     if (photoUri) {
       await photos
         .attach(id, photoUri)
         .catch(() => showToast(strings.photo.notSaved, 'danger'));
     }
-  }
-
-  async function saveCustomer(values) {
-    const fields = getChangedFields(values, initialValues);
-    if (correction.item) {
-      await attachPhoto(values.photoUri);
-      await correction.resend(fields);
-    } else if (isNew) {
-      const customer = await customers.create({id, ...fields});
-      await attachPhoto(values.photoUri);
+    if (isNew) {
       continueWithCustomer(customer);
     } else {
-      await customers.update(id, fields);
-      await attachPhoto(values.photoUri);
       navigation.goBack();
     }
   }
 
   const form = useAppForm({
     schema: customerSchema,
-    defaultValues: initialValues,
+    defaultValues: getDefaultValues(initialRecord),
     onSubmit: saveCustomer,
   });
 

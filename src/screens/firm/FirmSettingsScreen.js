@@ -6,9 +6,6 @@ import {useAppForm} from '../../hooks/useAppForm';
 import {useStores} from '../../hooks/useStores';
 import {DiscardGuard, FormFooter} from '../shared';
 
-// An absent field keeps its value on the server; an empty one clears it.
-const BLANK_FIELDS = {phone: '', address: '', noticeText: ''};
-
 export function FirmSettingsScreen({navigation}) {
   const {office, session} = useStores();
   const {
@@ -28,7 +25,12 @@ export function FirmSettingsScreen({navigation}) {
       graceDays: String(graceDays),
     },
     onSubmit: async values => {
-      await office.updateFirm({...BLANK_FIELDS, ...values});
+      // An absent field keeps its value on the server; an empty one clears it.
+      const fields = Object.entries(values).map(([key, value]) => [
+        key,
+        value ?? '',
+      ]);
+      await office.updateFirm(Object.fromEntries(fields));
       showToast(strings.saved);
       navigation.goBack();
     },

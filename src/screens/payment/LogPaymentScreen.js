@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react-lite';
-import {useCallback, useState} from 'react';
+import {useState} from 'react';
 import {paymentStrings} from '../../constants/strings/payments';
 import {sortAgreements} from '../../domain/agreements';
 import {isAgreementOpen} from '../../domain/ledger';
@@ -9,16 +9,6 @@ import {MissingRecordScreen} from '../shared/MissingRecordScreen';
 import {AgreementPicker, CustomerPicker} from './PayerPicker';
 import {PaymentForm} from './PaymentForm';
 
-// A customer's only open agreement is chosen once, so that a sync cannot move a typed amount to another.
-function selectCustomer(agreements, customerId) {
-  const openAgreements = agreements
-    .listByCustomer(customerId)
-    .filter(isAgreementOpen);
-  return openAgreements.length === 1
-    ? {agreementId: openAgreements[0].id}
-    : {customerId};
-}
-
 // A rejected payment is already counted on this phone, and its correction replaces it.
 function excludePayment(agreement, {amountPesewas}) {
   return {
@@ -27,40 +17,32 @@ function excludePayment(agreement, {amountPesewas}) {
   };
 }
 
+/** Without an agreement it shows a picker, which opens this route again so that Back returns to it. */
 export const LogPaymentScreen = observer(function LogPaymentScreen({
   route: {params = {}},
 }) {
   const {agreements, customers, clock} = useStores();
   const correction = useOutboxCorrection();
-  const [{agreementId, customerId}, setSelection] = useState(() => {
-    const initialId =
-      correction.item?.payload.agreementId ?? params.agreementId;
-    if (initialId) {
-      return {agreementId: initialId};
-    }
-    return params.customerId
-      ? selectCustomer(agreements, params.customerId)
-      : {};
-  });
-  const handleCustomerSelect = useCallback(
-    customer => setSelection(selectCustomer(agreements, customer.id)),
-    [agreements],
+  const {customerId} = params;
+  const openAgreements = customerId
+    ? agreements.listByCustomer(customerId).filter(isAgreementOpen)
+    : [];
+  // A customer's only open agreement is chosen once, so that a sync cannot move a typed amount to another.
+  const [agreementId] = useState(
+    correction.item?.payload.agreementId ??
+      params.agreementId ??
+      (openAgreements.length === 1 ? openAgreements[0].id : null),
   );
 
-  if (customerId) {
-    const openAgreements = agreements
-      .listByCustomer(customerId)
-      .filter(isAgreementOpen);
-    return (
+  if (!agreementId) {
+    return customerId ? (
       <AgreementPicker
         customerId={customerId}
         agreements={sortAgreements(openAgreements, clock.today)}
-        onSelect={({id}) => setSelection({agreementId: id})}
       />
+    ) : (
+      <CustomerPicker />
     );
-  }
-  if (!agreementId) {
-    return <CustomerPicker onSelect={handleCustomerSelect} />;
   }
   const agreement = agreements.getById(agreementId);
   const customer = customers.getById(agreement?.customerId);

@@ -146,16 +146,38 @@ describe('asking again', () => {
   });
 });
 
-test('asks who is paying when opened without a customer', async () => {
-  await renderScreen(routes.LogPayment, {
-    prepare: async device => void (await createTestSale(device)),
+describe('opened without a customer', () => {
+  beforeEach(async () => {
+    await renderScreen(routes.LogPayment, {
+      prepare: async device => void (await createTestSale(device)),
+    });
+    await pressButton(/Akosua Boateng/);
   });
 
-  await pressButton(/Akosua Boateng/);
+  test('opens the form for the chosen customer', () => {
+    expect(
+      screen.getByRole('button', {name: 'Balance 1,200.00'}),
+    ).toBeOnTheScreen();
+  });
 
-  expect(
-    screen.getByRole('button', {name: 'Balance 1,200.00'}),
-  ).toBeOnTheScreen();
+  test('returns to the customers on Back', async () => {
+    await pressButton('Back');
+
+    expect(
+      await screen.findByRole('heading', {name: 'Who is paying?'}),
+    ).toBeOnTheScreen();
+  });
+
+  test('returns to the first screen after the receipt', async () => {
+    await enterAmount('300');
+    await pressButton(/^Confirm/);
+
+    await pressButton('Done');
+
+    expect(
+      await screen.findByRole('heading', {name: 'Menu'}),
+    ).toBeOnTheScreen();
+  });
 });
 
 test('asks which agreement when the customer has two', async () => {

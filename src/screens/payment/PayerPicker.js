@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {EmptyState, icons, Screen, SearchField, Text} from '../../components';
 import {routes} from '../../constants/routes';
 import {customerStrings} from '../../constants/strings/customers';
@@ -25,9 +25,13 @@ function NothingOwed({customerId}) {
   );
 }
 
-export function CustomerPicker({onSelect}) {
+export function CustomerPicker() {
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
+  const selectCustomer = useCallback(
+    customer => navigation.push(routes.LogPayment, {customerId: customer.id}),
+    [navigation],
+  );
 
   return (
     <Screen
@@ -46,14 +50,14 @@ export function CustomerPicker({onSelect}) {
         query={query}
         filter="owing"
         emptyState={<NothingOwed />}
-        onSelect={onSelect}
+        onSelect={selectCustomer}
         onClearQuery={() => setQuery('')}
       />
     </Screen>
   );
 }
 
-export function AgreementPicker({customerId, agreements, onSelect}) {
+export function AgreementPicker({customerId, agreements}) {
   const navigation = useNavigation();
 
   return (
@@ -67,7 +71,9 @@ export function AgreementPicker({customerId, agreements, onSelect}) {
         <AgreementCard
           key={agreement.id}
           agreement={agreement}
-          onPress={() => onSelect(agreement)}
+          onPress={() =>
+            navigation.push(routes.LogPayment, {agreementId: agreement.id})
+          }
         />
       ))}
     </Screen>

@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {CommonActions, useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {routes} from '../../constants/routes';
 import {formatAmount} from '../../domain/money';
@@ -7,6 +7,19 @@ import {paymentSchema} from '../../domain/schemas/payment';
 import {useAppForm} from '../../hooks/useAppForm';
 import {useRecordId} from '../../hooks/useRecordId';
 import {useStores} from '../../hooks/useStores';
+
+// The receipt replaces the pickers too, so that closing it returns to where Log payment began.
+function createReceiptAction(state, params) {
+  const stack = [
+    ...state.routes.filter(route => route.name !== routes.LogPayment),
+    {name: routes.Receipt, params},
+  ];
+  return CommonActions.reset({
+    ...state,
+    routes: stack,
+    index: stack.length - 1,
+  });
+}
 
 /**
  * While warning is set, the next submit() records the payment without asking again.
@@ -50,11 +63,8 @@ export function usePaymentForm({
     setWarning(newWarning);
     if (!newWarning) {
       await payments.record({id, agreementId: agreement.id, ...values});
-      navigation.replace(routes.Receipt, {
-        customerId,
-        paymentId: id,
-        isNew: true,
-      });
+      const params = {customerId, paymentId: id, isNew: true};
+      navigation.dispatch(createReceiptAction(navigation.getState(), params));
     }
   }
 
@@ -67,9 +77,7 @@ export function usePaymentForm({
       method,
       reference,
     },
-    onSubmit: correction.item
-      ? values => correction.resend({reference: '', ...values})
-      : recordPayment,
+    onSubmit: correction.item ? correction.resend : recordPayment,
   });
 
   return {form, warning, dismissWarning: () => setWarning(null)};

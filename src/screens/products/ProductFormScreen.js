@@ -37,12 +37,12 @@ export const ProductFormScreen = observer(function ProductFormScreen({
   navigation,
   route,
 }) {
-  const {productId, outboxItemId} = route.params ?? {};
+  const {productId} = route.params ?? {};
   const {products} = useStores();
-  const {initialRecord: product, saveRecord} = useRecordEditor(products, {
-    recordId: productId,
-    outboxItemId,
-  });
+  const {initialRecord: product, saveRecord} = useRecordEditor(
+    products,
+    productId,
+  );
   const savedProduct = products.getById(productId);
 
   const form = useAppForm({

@@ -15,16 +15,13 @@ import {
 import {routes} from '../../constants/routes';
 import {productStrings as strings} from '../../constants/strings/products';
 import {tw} from '../../constants/theme';
-import {searchRecords} from '../../domain/search';
+import {searchByName} from '../../domain/search';
 import {useStores} from '../../hooks/useStores';
 import {FirstSyncState, SyncBanner} from '../shared';
+import {createOptions} from '../shared/options';
 import {ProductRow} from './ProductRow';
 
-const filterOptions = Object.entries(strings.filters).map(([value, label]) => ({
-  value,
-  label,
-}));
-const getProductName = product => product.name;
+const filterOptions = createOptions(strings.filters);
 
 export const ProductsScreen = observer(function ProductsScreen({navigation}) {
   const {products, sync} = useStores();
@@ -83,7 +80,7 @@ export const ProductsScreen = observer(function ProductsScreen({navigation}) {
         />
       }>
       <CardList
-        items={searchRecords(products[filter], query, getProductName)}
+        items={searchByName(products[filter], query)}
         renderItem={product => <ProductRow product={product} />}
         emptyState={renderEmptyState()}
         onRefresh={() => sync.syncNow()}

@@ -96,3 +96,28 @@ describe('leaving an edited form', () => {
     ).toBeOnTheScreen();
   });
 });
+
+test('finds a product whatever the case of the search', async () => {
+  await renderAdminScreen(routes.Products);
+
+  await fillFields({Search: 'Chest'});
+
+  expect(screen.getByText('Chest freezer')).toBeOnTheScreen();
+});
+
+test('keeps a price change that arrives while the name is edited', async () => {
+  const {root, firm} = await renderAdminScreen(routes.ProductForm, {
+    prepare: context => ({productId: context.firm.product.id}),
+  });
+  await fillFields({'Product name': 'Deep freezer'});
+  await act(() =>
+    root.products.update(firm.product.id, {cashPricePesewas: 130_000}),
+  );
+
+  await pressButton('Save product');
+
+  await screen.findByRole('heading', {name: 'Menu'});
+  expect(root.products.all).toMatchObject([
+    {name: 'Deep freezer', cashPricePesewas: 130_000},
+  ]);
+});

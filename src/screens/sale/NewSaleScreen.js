@@ -41,7 +41,7 @@ export const NewSaleScreen = observer(function NewSaleScreen({
   route,
 }) {
   const {session, clock} = useStores();
-  const {form, id} = useSaleForm(route.params?.customerId);
+  const {form, id} = useSaleForm(route.params);
 
   return (
     <Screen

@@ -129,3 +129,47 @@ test('corrects a rejected sale and keeps its deposit receipt', async () => {
     {serialNumber: 'SN-1', depositReceiptNo: 'KM202702150001'},
   ]);
 });
+
+test('counts the deposit of a rejected existing agreement that is corrected to a new sale', async () => {
+  const {root, user} = await renderScreen(routes.NewSale, {
+    role: 'admin',
+    prepare: async device => {
+      await createTestSale(device, {
+        saleDate: '2027-01-15',
+        serialNumber: '1'.repeat(61),
+      });
+      return {outboxItemId: device.root.outbox.failedItems[0].id};
+    },
+  });
+  await fillFields({'Serial number (optional)': 'SN-1'});
+  await user.press(screen.getByRole('switch', {name: 'Existing agreement'}));
+
+  await confirmSale();
+
+  await act(() => root.sync.syncNow());
+  expect(root.cash.heldPesewas).toBe(20_000);
+});
+
+test('returns to the first customer when the customer form offers them as a duplicate', async () => {
+  await renderScreen(routes.NewSale, {
+    prepare: async device => {
+      const {customer} = await createTestSale(device);
+      await device.root.customers.create({
+        fullName: 'Yaw Asante',
+        phone: '0270000109',
+      });
+      return {customerId: customer.id};
+    },
+  });
+  await pressButton('Change');
+  await pressButton(/Yaw Asante/);
+  await pressButton('Change');
+  await pressButton('New customer');
+  await fillFields({Phone: '0241234567'});
+
+  await pressButton('Use');
+
+  expect(await screen.findByRole('button', {name: 'Change'})).toHaveTextContent(
+    /Akosua Boateng/,
+  );
+});

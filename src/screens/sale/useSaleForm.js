@@ -67,8 +67,8 @@ function useSuggestedFirstDueDate({control, getValues, setValue}, today) {
   }, [suggestedDate, getValues, setValue]);
 }
 
-/** customerId changes when the customer form returns with a new customer. */
-export function useSaleForm(customerId) {
+/** params is a new object whenever the customer form returns, even with the same customerId. */
+export function useSaleForm(params) {
   const navigation = useNavigation();
   const {agreements, products, clock} = useStores();
   const correction = useOutboxCorrection();
@@ -77,9 +77,6 @@ export function useSaleForm(customerId) {
   async function saveSale({isExisting, ...fields}) {
     if (correction.item) {
       await correction.resend({
-        serialNumber: '',
-        guarantorName: '',
-        guarantorPhone: '',
         productName: products.getById(fields.productId)?.name,
         ...fields,
       });
@@ -102,7 +99,7 @@ export function useSaleForm(customerId) {
     schema: saleSchema,
     mode: 'onTouched',
     defaultValues: getDefaultValues(
-      {...DEFAULT_TERMS, customerId, ...correction.item?.payload},
+      {...DEFAULT_TERMS, ...params, ...correction.item?.payload},
       clock.today,
     ),
     onSubmit: saveSale,
@@ -111,10 +108,10 @@ export function useSaleForm(customerId) {
 
   useSuggestedFirstDueDate(form, clock.today);
   useEffect(() => {
-    if (customerId) {
-      setValue('customerId', customerId, {shouldValidate: true});
+    if (params?.customerId) {
+      setValue('customerId', params.customerId, {shouldValidate: true});
     }
-  }, [customerId, setValue]);
+  }, [params, setValue]);
 
   return {form, id: correction.item?.recordId ?? id};
 }

@@ -17,12 +17,10 @@ import {useDisclosure} from '../../hooks/useDisclosure';
 import {useRecordEditor} from '../../hooks/useRecordEditor';
 import {useStores} from '../../hooks/useStores';
 import {CustomerSheet, DateField, DiscardGuard, FormFooter} from '../shared';
+import {createOptions} from '../shared/options';
 import {RejectionNotice} from '../shared/RejectionNotice';
 
-const typeOptions = Object.entries(strings.types).map(([value, label]) => ({
-  value,
-  label,
-}));
+const typeOptions = createOptions(strings.types);
 
 function buildDefaultValues({
   title = '',
@@ -63,12 +61,9 @@ export const TaskFormScreen = observer(function TaskFormScreen({
   navigation,
   route,
 }) {
-  const {taskId, outboxItemId, assigneeId, customerId} = route.params ?? {};
+  const {taskId, assigneeId, customerId} = route.params ?? {};
   const {clock, tasks, users} = useStores();
-  const {initialRecord: task, saveRecord} = useRecordEditor(tasks, {
-    recordId: taskId,
-    outboxItemId,
-  });
+  const {initialRecord: task, saveRecord} = useRecordEditor(tasks, taskId);
 
   const form = useAppForm({
     schema: taskSchema,
@@ -76,8 +71,7 @@ export const TaskFormScreen = observer(function TaskFormScreen({
       task ?? {assigneeId, customerId, dueDate: clock.today},
     ),
     onSubmit: async values => {
-      // The explicit keys clear a customer or note that the user removed.
-      await saveRecord({customerId: undefined, note: undefined, ...values});
+      await saveRecord(values);
       showToast(
         task
           ? strings.saved
