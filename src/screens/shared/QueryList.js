@@ -40,7 +40,8 @@ export const QueryList = observer(function QueryList({
         )
       }
       onRefresh={query.refresh}
-      onEndReached={query.loadMore}
+      // FlashList calls this again after every render, so a failure would repeat without pause.
+      onEndReached={query.error ? undefined : query.loadMore}
     />
   );
 });

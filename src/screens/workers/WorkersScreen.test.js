@@ -1,5 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import {renderScreen} from '../../../dev/renderScreen';
+import {pressButton} from '../../../dev/testing/screenActions';
 import {routes} from '../../constants/routes';
 
 const FIGURES = {
@@ -71,4 +72,21 @@ test('offers no access actions on the Admin’s own account', async () => {
   expect(
     screen.queryByRole('button', {name: /Deactivate/}),
   ).not.toBeOnTheScreen();
+});
+
+test('makes a worker an Admin after a confirmation', async () => {
+  const {api, firm} = await renderWorkers();
+  const changeRole = jest.fn();
+  api.stubRoute('PUT /workers/{id}/role', changeRole);
+  await pressButton(/Kofi Mensah/);
+
+  await pressButton('Make an Admin');
+  await pressButton('Make Admin');
+
+  await screen.findByText('Role changed');
+  const expected = {
+    params: {id: firm.worker.root.session.user.id},
+    body: {role: 'admin'},
+  };
+  expect(changeRole.mock.calls).toMatchObject([[expected]]);
 });
