@@ -46,6 +46,7 @@ export {Logo} from './Logo';
 export {ActionSheet} from './sheets/ActionSheet';
 export {ConfirmSheet} from './sheets/ConfirmSheet';
 export {OptionSheet} from './sheets/OptionSheet';
+export {runAfterDismissal} from './sheets/runAfterDismissal';
 export {SelectionSheet} from './sheets/SelectionSheet';
 export {Sheet} from './sheets/Sheet';
 export {Text} from './Text';

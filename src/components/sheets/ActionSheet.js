@@ -1,14 +1,12 @@
 import {Card} from '../layout/Card';
 import {MenuItem} from '../lists/MenuItem';
+import {runAfterDismissal} from './runAfterDismissal';
 import {Sheet} from './Sheet';
-
-// iOS refuses to present a sheet or the share dialog while this one is being dismissed.
-const DISMISS_DELAY_MS = 120;
 
 export function ActionSheet({actions, onClose, ...sheetProps}) {
   function runAction(action) {
     onClose();
-    setTimeout(() => action.onPress(), DISMISS_DELAY_MS);
+    runAfterDismissal(action.onPress);
   }
 
   return (

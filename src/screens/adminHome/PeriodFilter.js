@@ -1,4 +1,11 @@
-import {Button, Chip, icons, OptionSheet, Sheet} from '../../components';
+import {
+  Button,
+  Chip,
+  icons,
+  OptionSheet,
+  runAfterDismissal,
+  Sheet,
+} from '../../components';
 import {commonStrings} from '../../constants/strings/common';
 import {periodStrings as strings} from '../../constants/strings/office';
 import {getPeriodRange} from '../../domain/periods';
@@ -55,7 +62,7 @@ export function PeriodFilter({period, today, onChange}) {
         options={OPTIONS}
         value={isCustom ? CUSTOM : period}
         onChange={value =>
-          value === CUSTOM ? dateSheet.open() : onChange(value)
+          value === CUSTOM ? runAfterDismissal(dateSheet.open) : onChange(value)
         }
         isOpen={optionSheet.isOpen}
         onClose={optionSheet.close}
