@@ -1,4 +1,4 @@
-import {isAgreementOpen, summarizeAgreement} from './ledger';
+import {getCachedSummary, isAgreementOpen} from './ledger';
 
 /** @typedef {import('./ledger').Agreement} Agreement */
 
@@ -34,7 +34,7 @@ export function filterOpenAgreements(agreements, filter, today) {
     .filter(isAgreementOpen)
     .map(agreement => ({
       agreement,
-      summary: summarizeAgreement(agreement, today),
+      summary: getCachedSummary(agreement, today),
     }))
     .filter(({summary}) => FILTERS[filter](summary))
     .sort(

@@ -1,6 +1,6 @@
 import {groupItems, sortNewestFirst} from './collections';
 import {addDaysToDate, getBusinessDate} from './dates';
-import {summarizeAgreement} from './ledger';
+import {getCachedSummary} from './ledger';
 import {sumAmounts} from './money';
 import {getExpectedAmount} from './payments';
 import {getPromiseStatus, sumPaidTowardPromise} from './promises';
@@ -54,7 +54,7 @@ function getPromisedAmount(promise, summary, payments) {
 
 // An open promise has its own entry, which replaces that of an instalment due then or later.
 function createEntries(agreement, customerInteractions, payments, today) {
-  const summary = summarizeAgreement(agreement, today);
+  const summary = getCachedSummary(agreement, today);
   if (!summary.nextDue) {
     return [];
   }
@@ -109,12 +109,13 @@ export function buildCollectList({agreements, interactions, payments, today}) {
     sortNewestFirst(interactions),
     item => item.customerId,
   );
+  const paymentsByCustomer = groupItems(payments, item => item.customerId);
   const lastDate = addDaysToDate(today, LOOK_AHEAD_DAYS);
   const allEntries = agreements.flatMap(agreement =>
     createEntries(
       agreement,
       interactionsByCustomer.get(agreement.customerId) ?? [],
-      payments,
+      paymentsByCustomer.get(agreement.customerId) ?? [],
       today,
     ),
   );

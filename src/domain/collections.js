@@ -24,6 +24,9 @@ export function groupItems(items, getKey) {
 
 /** @type {<T extends {id: string}>(records: T[], newRecords: T[]) => T[]} A new record replaces the one with its id. */
 export function mergeRecords(records, newRecords) {
+  if (newRecords.length === 0) {
+    return records;
+  }
   const newRecordsById = new Map(newRecords.map(record => [record.id, record]));
   return records
     .filter(record => !newRecordsById.has(record.id))

@@ -35,7 +35,9 @@ export function fromLocalDate(localDate) {
  * @returns {string} The date in Accra.
  */
 export function getBusinessDate(time) {
-  return new Date(time).toISOString().slice(0, 10);
+  // Parsing is slow without a JIT, and a time in UTC already starts with its date.
+  const isUtcText = typeof time === 'string' && time.endsWith('Z');
+  return (isUtcText ? time : new Date(time).toISOString()).slice(0, 10);
 }
 
 /** @type {(date: string, dayCount: number) => string} */

@@ -1,4 +1,5 @@
 import {addDaysToDate, countDaysBetween} from './dates';
+import {memoizeByRecord} from './memoize';
 import {
   buildSchedule,
   calculateFinancedAmount,
@@ -132,6 +133,9 @@ export function summarizeAgreement(agreement, today) {
     nextDue,
   };
 }
+
+/** summarizeAgreement for a list that is computed again whenever one of its agreements changes. */
+export const getCachedSummary = memoizeByRecord(summarizeAgreement);
 
 function getInstalmentStatus(instalment, amountPaidPesewas, today) {
   if (amountPaidPesewas === instalment.amountDuePesewas) {

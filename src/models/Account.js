@@ -2,6 +2,7 @@ import {createUserClient} from '../services/api/client';
 import {isRefused} from '../services/sync/outboxItems';
 import {AgreementStore} from './AgreementStore';
 import {CashStore} from './CashStore';
+import {CollectStore} from './CollectStore';
 import {CustomerStore} from './CustomerStore';
 import {HistoryStore} from './HistoryStore';
 import {InteractionStore} from './InteractionStore';
@@ -50,6 +51,7 @@ export class Account {
     this.history = new HistoryStore(this);
     this.payments = new PaymentStore(this);
     this.interactions = new InteractionStore(this);
+    this.collect = new CollectStore(this);
     this.tasks = new TaskStore(this);
     this.cash = new CashStore(this);
     this.photos = new PhotoStore(this);

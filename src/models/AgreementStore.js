@@ -12,6 +12,7 @@ import {
   getBalance,
   summarizeAgreement,
 } from '../domain/ledger';
+import {memoizeByRecord} from '../domain/memoize';
 import {calculatePricing} from '../domain/schedule';
 import {createCachedValue, RecordView} from './RecordView';
 
@@ -28,7 +29,7 @@ function deriveSaleFields(sale, graceDays) {
   };
 }
 
-function applyUnsyncedPayments(agreement, payloads, graceDays) {
+function applyUnsyncedPayments(agreement, graceDays, ...payloads) {
   const payments = payloads.map(({recordedAt, amountPesewas}) => ({
     date: getBusinessDate(recordedAt),
     amountPesewas,
@@ -43,6 +44,11 @@ function applyUnsyncedPayments(agreement, payloads, graceDays) {
   return {...result, balancePesewas: getBalance(result)};
 }
 
+const getPaidAgreement = memoizeByRecord(applyUnsyncedPayments);
+const filterByCollector = memoizeByRecord((agreements, userId) =>
+  agreements.filter(agreement => agreement.collectorId === userId),
+);
+
 export class AgreementStore {
   #account;
   #collection;
@@ -50,9 +56,6 @@ export class AgreementStore {
   #pending = createCachedValue(() => this.#applyPaymentItems());
   #stored = createCachedValue(() => this.#collection.listRecords());
   #all = createCachedValue(() => this.#overlay(this.#stored.get(), () => true));
-  #storedByCollector = createCachedValue(() =>
-    groupItems(this.#stored.get(), agreement => agreement.collectorId),
-  );
   #storedRecentSales = createCachedValue(() =>
     this.#stored.get().filter(this.#createRecentSaleFilter()),
   );
@@ -69,7 +72,8 @@ export class AgreementStore {
     this.#account = account;
     this.#collection = account.database.collections.agreements;
     this.#view = new RecordView(account, 'agreement', {
-      deriveFields: sale => deriveSaleFields(sale, this.#getGraceDays()),
+      readDependency: () => this.#getGraceDays(),
+      deriveFields: deriveSaleFields,
     });
   }
 
@@ -94,18 +98,22 @@ export class AgreementStore {
     return this.#pending.get().get(id) ?? this.#collection.getById(id);
   }
 
+  /** Unlike getById, it is not affected by unsynced payments. */
+  getCustomerId(id) {
+    return this.#view.getById(id)?.customerId;
+  }
+
   listByCustomer(customerId) {
-    return sortNewestFirst(
-      this.#overlay(
-        this.#collection.listByBucketField(customerId),
-        agreement => agreement.customerId === customerId,
-      ),
+    const agreements = this.#view.overlayCustomer(
+      this.#collection.listByBucketField(customerId),
+      customerId,
     );
+    return sortNewestFirst(agreements.map(({id}) => this.getById(id)));
   }
 
   listByCollector(userId) {
     return this.#overlay(
-      this.#storedByCollector.get().get(userId) ?? [],
+      filterByCollector(this.#stored.get(), userId),
       agreement => agreement.collectorId === userId,
     );
   }
@@ -136,14 +144,11 @@ export class AgreementStore {
       this.#account.outbox.listByEntity('payment').map(item => item.payload),
       payload => payload.agreementId,
     );
+    const graceDays = this.#getGraceDays();
     for (const [id, payloads] of payloadsByAgreement) {
       const agreement = this.#view.getById(id);
       if (agreement) {
-        const graceDays = this.#getGraceDays();
-        agreements.set(
-          id,
-          applyUnsyncedPayments(agreement, payloads, graceDays),
-        );
+        agreements.set(id, getPaidAgreement(agreement, graceDays, ...payloads));
       }
     }
     return agreements;
@@ -151,7 +156,7 @@ export class AgreementStore {
 
   #overlay(agreements, isIncluded) {
     const pending = [...this.#pending.get().values()].filter(isIncluded);
-    return pending.length > 0 ? mergeRecords(agreements, pending) : agreements;
+    return mergeRecords(agreements, pending);
   }
 
   #createRecentSaleFilter() {

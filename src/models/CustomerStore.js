@@ -1,10 +1,11 @@
 import {updateSortedItems} from '../domain/collections';
 import {summarizeCustomer} from '../domain/customerSummary';
 import {addDaysToDate} from '../domain/dates';
+import {memoizeByRecord} from '../domain/memoize';
 import {normalizeNationalId} from '../domain/nationalId';
 import {normalizePhone} from '../domain/phone';
 import {getCustomerSearchText, searchCustomers} from '../domain/search';
-import {createCachedValue, RecordView} from './RecordView';
+import {createCachedValue, RecordView, selectValue} from './RecordView';
 
 function isOpen(agreement) {
   return agreement.balancePesewas > 0 && !agreement.cancelledAt;
@@ -28,6 +29,9 @@ const AGREEMENT_FILTERS = {
     agreement =>
       agreement.collectorId === userId && isOpen(agreement),
 };
+
+// A list renders twice for each keystroke, first with the previous query.
+const getSearchResult = memoizeByRecord(searchCustomers);
 
 export class CustomerStore {
   #account;
@@ -61,16 +65,19 @@ export class CustomerStore {
     return this.#view.getById(id);
   }
 
+  getName(id) {
+    return selectValue(() => this.getById(id)?.fullName);
+  }
+
   /** @param {'all' | 'owing' | 'overdue' | 'delinquent' | 'mine' | 'paidUp'} filter */
   search(query, filter = 'all') {
-    return searchCustomers(this.#lists[filter].get(), query);
+    return getSearchResult(this.#lists[filter].get(), query);
   }
 
   getSummary(customerId) {
     const {agreements, clock} = this.#account;
-    return summarizeCustomer(
-      agreements.listByCustomer(customerId),
-      clock.today,
+    return selectValue(() =>
+      summarizeCustomer(agreements.listByCustomer(customerId), clock.today),
     );
   }
 

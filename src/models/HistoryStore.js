@@ -18,17 +18,18 @@ export class HistoryStore {
   }
 
   /** Never rejects: a failure shows in getStatus. */
-  async load(customerId) {
-    if (this.getStatus(customerId) === 'ready') {
+  async load(...customerIds) {
+    const ids = customerIds.filter(id => this.getStatus(id) !== 'ready');
+    if (ids.length === 0) {
       return;
     }
-    runInAction(() => this.#failedCustomerIds.delete(customerId));
+    runInAction(() => ids.forEach(id => this.#failedCustomerIds.delete(id)));
     try {
       await this.#database.runExclusive(() =>
-        this.#database.history.loadCustomer(customerId),
+        this.#database.history.loadCustomers(ids),
       );
     } catch {
-      runInAction(() => this.#failedCustomerIds.add(customerId));
+      runInAction(() => ids.forEach(id => this.#failedCustomerIds.add(id)));
     }
   }
 

@@ -18,27 +18,23 @@ export class InteractionStore {
 
   get recentPromises() {
     const fromDate = getPromiseFromDate(this.#account.clock.today);
-    return sortNewestFirst(
-      this.#view.all.filter(({promiseDate}) => promiseDate >= fromDate),
-    );
+    return this.#view.all.filter(({promiseDate}) => promiseDate >= fromDate);
   }
 
-  /** The visit outcomes and promises that were recorded today. */
+  /** The visit outcomes and promises that were recorded today, unsorted. */
   get today() {
     const {today} = this.#account.clock;
-    return sortNewestFirst(
-      this.#view.all.filter(
-        ({outcome, promiseDate, createdAt}) =>
-          (outcome || promiseDate) && getBusinessDate(createdAt) === today,
-      ),
+    return this.#view.all.filter(
+      ({outcome, promiseDate, createdAt}) =>
+        (outcome || promiseDate) && getBusinessDate(createdAt) === today,
     );
   }
 
   listByCustomer(customerId) {
     return sortNewestFirst(
-      this.#view.overlay(
+      this.#view.overlayCustomer(
         this.#account.history.listRecords('interactions', customerId),
-        interaction => interaction.customerId === customerId,
+        customerId,
       ),
     );
   }

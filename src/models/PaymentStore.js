@@ -40,9 +40,9 @@ export class PaymentStore {
     this.#account = account;
     this.#view = new RecordView(account, 'payment', {
       collectionName: 'recentPayments',
-      deriveFields: ({agreementId}) => ({
-        customerId: account.agreements.getById(agreementId)?.customerId,
-      }),
+      readDependency: ({agreementId}) =>
+        account.agreements.getCustomerId(agreementId),
+      deriveFields: (_, customerId) => ({customerId}),
     });
     this.#voidRequests = new RecordView(account, 'voidRequest');
     makeObservable(this, {
@@ -80,9 +80,9 @@ export class PaymentStore {
   }
 
   listByCustomer(customerId) {
-    const payments = this.#view.overlay(
+    const payments = this.#view.overlayCustomer(
       this.#account.history.listRecords('payments', customerId),
-      payment => payment.customerId === customerId,
+      customerId,
     );
     return sortNewestFirst(payments, 'recordedAt');
   }

@@ -1,5 +1,6 @@
-import {computed} from 'mobx';
-import {mergeRecords} from '../domain/collections';
+import {compareStructural, computed} from 'mobx';
+import {groupItems, mergeRecords} from '../domain/collections';
+import {memoizeByRecord} from '../domain/memoize';
 import {AppError} from '../services/api/errors';
 import {
   buildCreatePayload,
@@ -13,6 +14,11 @@ export function createCachedValue(compute) {
   return computed(compute, {keepAlive: true});
 }
 
+/** Reads part of a collection. The calling observer renders again only when that part differs. */
+export function selectValue(compute) {
+  return computed(compute, {equals: compareStructural}).get();
+}
+
 /**
  * The server's records of one entity with the outbox applied. Unsynced records
  * are derived from their items and never stored, so the two cannot disagree.
@@ -23,14 +29,30 @@ export class RecordView {
   #collection;
   #options;
   #pending = createCachedValue(() => this.#applyItems());
-  #all = createCachedValue(() => this.overlay(this.#collection.listRecords()));
+  #all = createCachedValue(() =>
+    mergeRecords(this.#collection.listRecords(), [...this.pending.values()]),
+  );
+  #pendingByCustomer = createCachedValue(() =>
+    groupItems([...this.pending.values()], record => record.customerId),
+  );
+  // An unchanged record keeps its identity, so its row does not render again.
+  #getCreatedRecord = memoizeByRecord((item, dependency) =>
+    this.#buildRecord(item, dependency),
+  );
+  #getUpdatedRecord = memoizeByRecord((item, record) => ({
+    ...record,
+    ...item.payload,
+    ...this.#options.deriveUpdatedFields?.(item),
+    isPending: true,
+  }));
 
   /**
    * @param {import('./Account').Account} account
    * @param {keyof typeof ENTITIES} entity
    * @param {object} [options]
    * @param {string} [options.collectionName] The resident collection, when it is not the entity's own.
-   * @param {(record: object) => object} [options.deriveFields] The fields that the server would add to a new record.
+   * @param {(payload: object) => any} [options.readDependency] Reads the one value that deriveFields needs from other stores.
+   * @param {(record: object, dependency: any) => object} [options.deriveFields] The fields that the server would add to a new record.
    * @param {(item: object) => object} [options.deriveUpdatedFields] The fields that the server would add to an update.
    */
   constructor(account, entity, options = {}) {
@@ -54,12 +76,10 @@ export class RecordView {
     return this.pending.get(id) ?? this.#collection.getById(id);
   }
 
-  /** Adds to records the unsynced ones that satisfy isIncluded. */
-  overlay(records, isIncluded = () => true) {
-    const pendingRecords = [...this.pending.values()].filter(isIncluded);
-    return pendingRecords.length > 0
-      ? mergeRecords(records, pendingRecords)
-      : records;
+  /** Adds a customer's unsynced records to their stored ones. */
+  overlayCustomer(records, customerId) {
+    const pendingRecords = this.#pendingByCustomer.get().get(customerId);
+    return mergeRecords(records, pendingRecords ?? []);
   }
 
   /**
@@ -106,23 +126,19 @@ export class RecordView {
     for (const item of this.#account.outbox.listByEntity(this.#entity)) {
       const id = item.recordId;
       if (item.op === 'create') {
-        records.set(id, this.#buildRecord(item));
+        const dependency = this.#options.readDependency?.(item.payload);
+        records.set(id, this.#getCreatedRecord(item, dependency));
         continue;
       }
       const record = records.get(id) ?? this.#collection.getById(id);
       if (record && item.status !== 'rejected') {
-        records.set(id, {
-          ...record,
-          ...item.payload,
-          ...this.#options.deriveUpdatedFields?.(item),
-          isPending: true,
-        });
+        records.set(id, this.#getUpdatedRecord(item, record));
       }
     }
     return records;
   }
 
-  #buildRecord(item) {
+  #buildRecord(item, dependency) {
     const {authorField} = ENTITIES[this.#entity];
     const record = {
       ...item.payload,
@@ -131,6 +147,6 @@ export class RecordView {
       id: item.recordId,
       isPending: true,
     };
-    return {...this.#options.deriveFields?.(record), ...record};
+    return {...this.#options.deriveFields?.(record, dependency), ...record};
   }
 }

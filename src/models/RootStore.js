@@ -11,6 +11,7 @@ const ACCOUNT_STORE_NAMES = [
   'history',
   'payments',
   'interactions',
+  'collect',
   'tasks',
   'cash',
   'photos',

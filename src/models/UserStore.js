@@ -1,6 +1,7 @@
 import {computed, makeObservable} from 'mobx';
 import {sortItems} from '../domain/collections';
 import {normalizeSearchText} from '../domain/search';
+import {selectValue} from './RecordView';
 
 export class UserStore {
   #account;
@@ -27,6 +28,6 @@ export class UserStore {
   }
 
   getName(id) {
-    return this.getById(id)?.name ?? '';
+    return selectValue(() => this.getById(id)?.name ?? '');
   }
 }

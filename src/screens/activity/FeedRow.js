@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {compareStructural} from 'mobx';
 import {memo} from 'react';
 import {Amount, Badge, icons, IconTile, ListRow} from '../../components';
 import {routes} from '../../constants/routes';
@@ -49,6 +50,7 @@ function renderCaption(item) {
   return date === receivedDate ? time : formatShortDate(date, receivedDate);
 }
 
+// Each refresh of the feed returns new objects, so rows are compared by value.
 export const FeedRow = memo(function FeedRow({item}) {
   const navigation = useNavigation();
   const {agreementId, customerId, amountPesewas, reviewKind, isVoided} = item;
@@ -81,4 +83,4 @@ export const FeedRow = memo(function FeedRow({item}) {
       onPress={openRecord}
     />
   );
-});
+}, compareStructural);

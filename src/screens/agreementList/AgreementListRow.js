@@ -12,7 +12,7 @@ export const AgreementListRow = observer(function AgreementListRow({
   onLongPress,
 }) {
   const {agreements, customers, users} = useStores();
-  const customerName = customers.getById(agreement.customerId)?.fullName;
+  const customerName = customers.getName(agreement.customerId);
   const {balancePesewas, daysLate, status} = agreements.getSummary(agreement);
   const lateColor = status === 'delinquent' ? 'danger' : 'warning';
 

@@ -11,12 +11,12 @@ import {METHOD_TILES} from '../payment/methods';
 export const CollectionRow = observer(function CollectionRow({payment}) {
   const navigation = useNavigation();
   const {id, customerId, method} = payment;
-  const customer = useStores().customers.getById(customerId);
+  const customerName = useStores().customers.getName(customerId);
 
   return (
     <ListRow
       leading={<IconTile {...METHOD_TILES[method]} />}
-      title={customer?.fullName}
+      title={customerName}
       subtitle={`${paymentStrings.methods[method]} · ${formatTime(payment.recordedAt)}`}
       value={<Amount pesewas={payment.amountPesewas} />}
       caption={payment.isPending && <PendingBadge />}

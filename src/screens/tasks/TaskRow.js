@@ -45,9 +45,7 @@ export const TaskRow = observer(function TaskRow({task, showsAssignee}) {
     <ListRow
       leading={<IconTile {...taskTypes[task.type]} />}
       title={task.title}
-      subtitle={
-        customers.getById(task.customerId)?.fullName ?? strings.types[task.type]
-      }
+      subtitle={customers.getName(task.customerId) ?? strings.types[task.type]}
       footer={
         hasFooter && <TaskRowFooter task={task} assigneeName={assigneeName} />
       }

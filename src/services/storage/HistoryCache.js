@@ -18,9 +18,9 @@ export class HistoryCache {
     return this.#buckets.get(`${collectionName}/${customerId}`);
   }
 
-  async loadCustomer(customerId) {
-    const buckets = HISTORY_COLLECTIONS.map(name =>
-      this.#describeBucket(name, customerId),
+  async loadCustomers(customerIds) {
+    const buckets = HISTORY_COLLECTIONS.flatMap(name =>
+      customerIds.map(customerId => this.#describeBucket(name, customerId)),
     );
     const values = await this.#store.readValues(buckets.map(({key}) => key));
     runInAction(() => {

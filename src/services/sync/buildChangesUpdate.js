@@ -2,17 +2,19 @@ import {parseReceiptNumber} from '../../domain/receiptNumber';
 import {reconcileItems} from './outboxItems';
 
 function raiseReceiptSequences({receiptSequences, user}, changes) {
-  let sequences = receiptSequences;
+  const raised = {};
   const records = [...(changes.payments ?? []), ...(changes.agreements ?? [])];
-  for (const {agentId, receiptNo, depositReceiptNo} of records) {
-    const receipt =
-      agentId === user.id &&
-      parseReceiptNumber(receiptNo ?? depositReceiptNo ?? '');
-    if (receipt && receipt.sequence > (sequences[receipt.date] ?? 0)) {
-      sequences = {...sequences, [receipt.date]: receipt.sequence};
+  for (const record of records.filter(({agentId}) => agentId === user.id)) {
+    const {date, sequence} =
+      parseReceiptNumber(record.receiptNo ?? record.depositReceiptNo ?? '') ??
+      {};
+    if (sequence > (raised[date] ?? receiptSequences[date] ?? 0)) {
+      raised[date] = sequence;
     }
   }
-  return sequences;
+  return Object.keys(raised).length > 0
+    ? {...receiptSequences, ...raised}
+    : receiptSequences;
 }
 
 /**
