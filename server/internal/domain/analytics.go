@@ -1,11 +1,5 @@
 package domain
 
-import (
-	"math/big"
-
-	"github.com/google/uuid"
-)
-
 // The periods of the dashboard.
 const (
 	DefaultTrendWeekCount = 12
@@ -142,37 +136,6 @@ func BuildDelinquencyTrend(period DateRange, opening Figures, figuresByDate map[
 		points[index] = DatedRate{Date: week.To, Rate: computeRate(delinquentCount, openCount)}
 	}
 	return points
-}
-
-// BuildForecast weights each collector's unpaid instalments by that collector's on-time rate, else the
-// firm's, else 100%. Each day is summed as an exact fraction and then rounded half up.
-func BuildForecast(today Date, upcoming DailyFigures, recentByCollector map[uuid.UUID]Figures, recentFirm Figures) []DatedAmount {
-	sums := make([]big.Rat, ForecastDayCount)
-	for key, row := range upcoming {
-		weighted := new(big.Rat).SetInt64(row.UnpaidPesewas)
-		weighted.Mul(weighted, getForecastWeight(recentByCollector[key.UserID], recentFirm))
-		sum := &sums[key.Date-today]
-		sum.Add(sum, weighted)
-	}
-
-	points := make([]DatedAmount, ForecastDayCount)
-	for offset := range points {
-		shifted := new(big.Rat).Add(&sums[offset], big.NewRat(1, 2))
-		rounded := new(big.Int).Quo(shifted.Num(), shifted.Denom())
-		points[offset] = DatedAmount{Date: today.AddDays(offset), AmountPesewas: rounded.Int64()}
-	}
-	return points
-}
-
-func getForecastWeight(collector, firm Figures) *big.Rat {
-	switch {
-	case collector.DueCount > 0:
-		return big.NewRat(collector.OnTimeCount, collector.DueCount)
-	case firm.DueCount > 0:
-		return big.NewRat(firm.OnTimeCount, firm.DueCount)
-	default:
-		return big.NewRat(1, 1)
-	}
 }
 
 func computeRate(count, totalCount int64) float64 {

@@ -3,6 +3,7 @@ package postgres
 import (
 	"fmt"
 	"strings"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -10,7 +11,10 @@ import (
 	"kakra/server/internal/domain"
 )
 
-const dailyFiguresTable = "daily_figures"
+const (
+	dailyFiguresTable = "daily_figures"
+	sumFormat         = "coalesce(sum(%[1]s), 0)::bigint AS %[1]s"
+)
 
 type dailyFiguresRow struct {
 	domain.FiguresKey
@@ -39,7 +43,7 @@ var figureColumns = []struct {
 }
 
 var (
-	figureSums = joinFigureColumns("coalesce(sum(%[1]s), 0)::bigint AS %[1]s")
+	figureSums = joinFigureColumns(sumFormat)
 
 	addFiguresStatement = `
 		INSERT INTO daily_figures (firm_id, user_id, date, ` + joinFigureColumns("%s") + `)
@@ -70,7 +74,7 @@ func (tx *Tx) AddDailyFigures(changes domain.DailyFigures) error {
 	arguments := []any{
 		tx.Firm.ID,
 		toColumnArray(rows, func(row *dailyFiguresRow) [16]byte { return row.UserID }),
-		toColumnArray(rows, func(row *dailyFiguresRow) domain.Date { return row.Date }),
+		toColumnArray(rows, func(row *dailyFiguresRow) time.Time { return row.Date.Time() }),
 	}
 	for _, column := range figureColumns {
 		arguments = append(arguments, toColumnArray(rows, column.getValue))
@@ -80,22 +84,36 @@ func (tx *Tx) AddDailyFigures(changes domain.DailyFigures) error {
 
 // GetCashHeld returns the cash that a user has received and not handed over.
 func (tx *Tx) GetCashHeld(userID uuid.UUID) (int64, error) {
-	var figures domain.Figures
-	err := tx.filterFigures(domain.FiguresFilter{UserID: &userID}).Select(`
-		coalesce(sum(cash_pesewas), 0)::bigint AS cash_pesewas,
-		coalesce(sum(cash_deposit_pesewas), 0)::bigint AS cash_deposit_pesewas,
-		coalesce(sum(handed_over_pesewas), 0)::bigint AS handed_over_pesewas`).Scan(&figures).Error
+	figures, err := tx.sumColumns(domain.FiguresFilter{UserID: &userID}, "cash_pesewas", "cash_deposit_pesewas", "handed_over_pesewas")
 	return figures.CashHeldPesewas(), err
+}
+
+// SumUnpaid returns the unpaid part of the instalments that match filter.
+func (tx *Tx) SumUnpaid(filter domain.FiguresFilter) (int64, error) {
+	figures, err := tx.sumColumns(filter, "unpaid_pesewas")
+	return figures.UnpaidPesewas, err
+}
+
+// SumStatusDeltas returns the total of the rows that match filter, with only OpenDelta and DelinquentDelta set.
+func (tx *Tx) SumStatusDeltas(filter domain.FiguresFilter) (domain.Figures, error) {
+	return tx.sumColumns(filter, "open_delta", "delinquent_delta")
 }
 
 // ListDailyFigures returns every stored row. A row of zeros means the same as a missing row.
 func (tx *Tx) ListDailyFigures() (domain.DailyFigures, error) {
-	return findDailyFigures(tx.from(dailyFiguresTable))
+	var rows []dailyFiguresRow
+	err := tx.from(dailyFiguresTable).Find(&rows).Error
+	figures := make(domain.DailyFigures, len(rows))
+	for index := range rows {
+		figures[rows[index].FiguresKey] = &rows[index].Figures
+	}
+	return figures, err
 }
 
-// ListUnpaidFigures returns the rows with an unpaid amount, with only that figure set.
-func (tx *Tx) ListUnpaidFigures(filter domain.FiguresFilter) (domain.DailyFigures, error) {
-	return findDailyFigures(tx.filterFigures(filter).Select("user_id, date, unpaid_pesewas").Where("unpaid_pesewas > 0"))
+// ListUnpaidAmounts returns the amounts above 0 that match filter.
+func (tx *Tx) ListUnpaidAmounts(filter domain.FiguresFilter) (amounts []domain.UnpaidAmount, err error) {
+	err = tx.filterFigures(filter).Select("user_id, date, unpaid_pesewas").Where("unpaid_pesewas > 0").Scan(&amounts).Error
+	return amounts, err
 }
 
 // SumFigures returns the total of the rows that match filter.
@@ -121,13 +139,13 @@ func (tx *Tx) filterFigures(filter domain.FiguresFilter) *gorm.DB {
 	return whereIfSet(query, "date <= ?", filter.To)
 }
 
-func findDailyFigures(query *gorm.DB) (domain.DailyFigures, error) {
-	var rows []dailyFiguresRow
-	err := query.Find(&rows).Error
-	figures := make(domain.DailyFigures, len(rows))
-	for index := range rows {
-		figures[rows[index].FiguresKey] = &rows[index].Figures
+// sumColumns sets only the named figures. Over a firm's whole history that takes under half the time of SumFigures.
+func (tx *Tx) sumColumns(filter domain.FiguresFilter, columnNames ...string) (figures domain.Figures, err error) {
+	sums := make([]string, len(columnNames))
+	for index, name := range columnNames {
+		sums[index] = fmt.Sprintf(sumFormat, name)
 	}
+	err = tx.filterFigures(filter).Select(strings.Join(sums, ", ")).Scan(&figures).Error
 	return figures, err
 }
 

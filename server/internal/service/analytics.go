@@ -53,11 +53,9 @@ func loadCards(tx *postgres.Tx, analytics *domain.Analytics, agentID *uuid.UUID,
 	if analytics.Month, err = tx.SumFigures(domain.NewFiguresFilter(domain.GetMonthRange(today), agentID)); err != nil {
 		return err
 	}
-	past, err := tx.SumFigures(domain.FiguresFilter{UserID: agentID, To: new(today.AddDays(-1))})
-	if err != nil {
+	if analytics.ArrearsPesewas, err = tx.SumUnpaid(domain.FiguresFilter{UserID: agentID, To: new(today.AddDays(-1))}); err != nil {
 		return err
 	}
-	analytics.ArrearsPesewas = past.UnpaidPesewas
 	if analytics.OpenReviewCount, err = tx.CountOpenReviews(); err != nil {
 		return err
 	}
@@ -66,7 +64,7 @@ func loadCards(tx *postgres.Tx, analytics *domain.Analytics, agentID *uuid.UUID,
 }
 
 func loadTrends(tx *postgres.Tx, analytics *domain.Analytics, agentID *uuid.UUID, period domain.DateRange) error {
-	opening, err := tx.SumFigures(domain.FiguresFilter{UserID: agentID, To: new(period.From.AddDays(-1))})
+	opening, err := tx.SumStatusDeltas(domain.FiguresFilter{UserID: agentID, To: new(period.From.AddDays(-1))})
 	if err != nil {
 		return err
 	}
@@ -92,7 +90,7 @@ func loadForecast(tx *postgres.Tx, analytics *domain.Analytics, agentID *uuid.UU
 	if err != nil {
 		return err
 	}
-	upcoming, err := tx.ListUnpaidFigures(domain.NewFiguresFilter(domain.GetForecastRange(today), agentID))
+	upcoming, err := tx.ListUnpaidAmounts(domain.NewFiguresFilter(domain.GetForecastRange(today), agentID))
 	if err != nil {
 		return err
 	}
