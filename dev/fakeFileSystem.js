@@ -4,6 +4,7 @@
  */
 export const DocumentDirectoryPath = '/documents';
 export const CachesDirectoryPath = '/caches';
+export const TemporaryDirectoryPath = '/tmp';
 
 const DIRECTORY = Symbol('directory');
 const entries = new Map();
@@ -25,6 +26,12 @@ export async function exists(path) {
 
 export async function mkdir(path) {
   entries.set(path, DIRECTORY);
+}
+
+export async function readDir(directory) {
+  return [...entries.keys()]
+    .filter(path => path.startsWith(`${directory}/`))
+    .map(path => ({path}));
 }
 
 export async function readFile(path) {

@@ -127,6 +127,8 @@ function createFiles() {
     readBytes: async path => readUri(toUri(path)),
     writeBytes: async (path, bytes) => void contents.set(toUri(path), bytes),
     getUri: async path => (contents.has(toUri(path)) ? toUri(path) : null),
+    // The camera's one file serves every photo, so it stays.
+    deleteTemporaryFiles: async () => {},
     deletePath: async path =>
       [...contents.keys()]
         .filter(uri => `${uri}/`.startsWith(`${toUri(path)}/`))

@@ -21,6 +21,9 @@ export const files = {
     return bytes ? URL.createObjectURL(new Blob([bytes])) : null;
   },
 
+  // The browser's pickers and downloads leave no file in the app's storage.
+  async deleteTemporaryFiles() {},
+
   async deletePath(path) {
     const paths = await keys();
     await delMany(paths.filter(key => `${key}/`.startsWith(`${path}/`)));

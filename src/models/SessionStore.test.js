@@ -170,6 +170,14 @@ test('keeps items pending after a 401, until the same user signs in again', asyn
   ]);
 });
 
+test('deletes the temporary files at a sign-out', async () => {
+  const deleteFiles = jest.spyOn(worker.services.files, 'deleteTemporaryFiles');
+
+  await worker.root.session.signOut();
+
+  expect(deleteFiles).toHaveBeenCalledTimes(1);
+});
+
 test('deletes cached records and photos of a revoked session, and keeps unsent items', async () => {
   await recordTestPayment(worker, agreement, 100);
   await worker.root.photos.attach(

@@ -5,7 +5,7 @@ import {fromByteArray, toByteArray} from 'base64-js';
  * Creates a file service whose paths are relative to `rootDirectory`.
  * @param {string} rootDirectory
  */
-export function createFiles(rootDirectory) {
+function createFiles(rootDirectory) {
   const resolvePath = path => `${rootDirectory}/${path}`;
 
   /** @type {(path: string) => Promise<void>} */
@@ -55,4 +55,21 @@ export function createFiles(rootDirectory) {
   };
 }
 
-export const files = createFiles(fileSystem.DocumentDirectoryPath);
+// Android's file provider serves only the cache directory to other apps.
+export const cacheFiles = createFiles(fileSystem.CachesDirectoryPath);
+export const SHARED_DIRECTORY = 'shared';
+
+export const files = {
+  ...createFiles(fileSystem.DocumentDirectoryPath),
+
+  /**
+   * Deletes shared files, and the copies that the camera and the document picker leave.
+   * @type {() => Promise<void>}
+   */
+  async deleteTemporaryFiles() {
+    await cacheFiles.deletePath(SHARED_DIRECTORY);
+    const entries = await fileSystem.readDir(fileSystem.TemporaryDirectoryPath);
+    // The system may delete a temporary file first, which fails its unlink.
+    await Promise.allSettled(entries.map(({path}) => fileSystem.unlink(path)));
+  },
+};

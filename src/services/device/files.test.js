@@ -1,4 +1,9 @@
-import {clearEntries} from '../../../dev/fakeFileSystem';
+import {
+  clearEntries,
+  exists,
+  mkdir,
+  writeFile,
+} from '../../../dev/fakeFileSystem';
 import {files} from './files';
 
 jest.mock('@dr.pogodin/react-native-fs', () =>
@@ -33,4 +38,16 @@ test('ignores the deletion of a missing path', async () => {
 
 test('rejects a read of a missing file', async () => {
   await expect(files.readBytes('a.jpg')).rejects.toThrow('ENOENT');
+});
+
+test.each([
+  ['/caches/shared', 'customers.csv'],
+  ['/tmp', 'camera.jpg'],
+])('deleteTemporaryFiles deletes %s/%s', async (directory, name) => {
+  await mkdir(directory);
+  await writeFile(`${directory}/${name}`, 'content');
+
+  await files.deleteTemporaryFiles();
+
+  expect(await exists(`${directory}/${name}`)).toBe(false);
 });

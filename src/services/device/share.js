@@ -1,11 +1,5 @@
-import {CachesDirectoryPath} from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
-import {createFiles} from './files';
-
-const SHARED_DIRECTORY = 'shared';
-
-// Android's file provider serves only the cache directory to other apps.
-const cacheFiles = createFiles(CachesDirectoryPath);
+import {cacheFiles, SHARED_DIRECTORY} from './files';
 
 /** Closing the share sheet without choosing an app is not an error. */
 export const share = {
@@ -17,7 +11,7 @@ export const share = {
   /** @type {(file: {fileName: string, mimeType: string, bytes: Uint8Array}) => Promise<void>} */
   async shareFile({fileName, mimeType, bytes}) {
     // The receiving app reads the file after open() resolves, so each file is
-    // deleted at the next share.
+    // deleted at the next share or sign-out.
     await cacheFiles.deletePath(SHARED_DIRECTORY);
     const path = `${SHARED_DIRECTORY}/${fileName.replace(/[/\\:]/g, '-')}`;
     await cacheFiles.writeBytes(path, bytes);

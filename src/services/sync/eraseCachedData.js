@@ -26,6 +26,7 @@ export async function eraseCachedData(
     keys.filter(key => !(key in RETAINED_STATE)),
   );
   await services.files.deletePath(getCachedPhotoDirectory(userId));
+  await services.files.deleteTemporaryFiles();
   if (!shouldKeepUnsentPhotos) {
     await services.files.deletePath(getUnsentPhotoDirectory(userId));
     await database.store.removeValues(['photoQueue']);
