@@ -3,6 +3,7 @@ import {getBusinessDate} from '../domain/dates';
 import {formatReceiptNumber} from '../domain/receiptNumber';
 import {buildCreatePayload, ENTITIES} from '../services/sync/entities';
 import {
+  isDiscardedByAdmin,
   isRefused,
   listDependencyIds,
   toPendingItem,
@@ -17,7 +18,10 @@ export class OutboxStore {
     this.#account = account;
     for (const entity of Object.keys(ENTITIES)) {
       const items = computed(
-        () => this.items.filter(item => item.entity === entity),
+        () =>
+          this.items.filter(
+            item => item.entity === entity && !isDiscardedByAdmin(item),
+          ),
         {equals: compareShallow, keepAlive: true},
       );
       this.#itemsByEntity.set(entity, items);
@@ -50,6 +54,7 @@ export class OutboxStore {
     return this.items.find(item => item.id === itemId);
   }
 
+  /** The items that count in the phone's records and totals. */
   listByEntity(entity) {
     return this.#itemsByEntity.get(entity).get();
   }
@@ -126,12 +131,6 @@ export class OutboxStore {
     return this.#changeRefusedItem(itemId, (items, item) =>
       this.canDiscard(item) ? items.filter(other => other !== item) : items,
     );
-  }
-
-  isKeptForReview(item) {
-    const isMoney =
-      item.entity === 'payment' || item.payload.depositPesewas > 0;
-    return isRefused(item) && isMoney;
   }
 
   // An item without a result may already be on the server, so it never changes.

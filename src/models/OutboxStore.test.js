@@ -2,9 +2,12 @@ import {
   createTestFirm,
   createTestSale,
   recordTestPayment,
+  rejectOutboxItems,
   stopTestDevices,
   syncDevice,
+  TEST_TIME,
 } from '../../dev/testing/testFirm';
+import {postOutbox} from '../services/api/sync';
 
 let api, worker, outbox, agreement;
 
@@ -146,4 +149,37 @@ test('sends at most 200 items in a request', async () => {
 
   const actual = api.requests.flatMap(({body}) => body?.items.length ?? []);
   expect(actual).toEqual([200, 1]);
+});
+
+describe('a payment that the server refused', () => {
+  const getPaidPesewas = () =>
+    worker.root.agreements.getById(agreement.id).totalPaidPesewas;
+
+  test('counts once when a push shows that the office has accepted it', async () => {
+    rejectOutboxItems(api, 'validation_failed');
+    await recordTestPayment(worker, agreement, 30_000);
+    await syncDevice(worker);
+    api.stubRoute('POST /outbox', null);
+    await postOutbox(
+      worker.root.session.account.client,
+      outbox.items,
+      TEST_TIME,
+    );
+    api.setFault(({route}) => (route === 'GET /sync' ? 'timeout' : null));
+
+    await recordTestPayment(worker, agreement, 5000);
+    await syncDevice(worker);
+
+    expect(getPaidPesewas()).toBe(35_000);
+  });
+
+  test('stops counting once the office has voided it', async () => {
+    rejectOutboxItems(api, 'already_resolved');
+    await recordTestPayment(worker, agreement, 30_000);
+
+    await syncDevice(worker);
+
+    const actual = [getPaidPesewas(), worker.root.cash.heldPesewas];
+    expect(actual).toEqual([0, 20_000]);
+  });
 });

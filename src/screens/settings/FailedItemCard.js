@@ -18,6 +18,7 @@ import {tw} from '../../constants/theme';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useStores} from '../../hooks/useStores';
 import {useSubmit} from '../../hooks/useSubmit';
+import {isKeptForReview} from '../../services/sync/outboxItems';
 import {describeOutboxItem} from './describeOutboxItem';
 
 export const FailedItemCard = observer(function FailedItemCard({item}) {
@@ -29,7 +30,7 @@ export const FailedItemCard = observer(function FailedItemCard({item}) {
   const removeSheet = useDisclosure();
   const retry = useSubmit(() => outbox.retry(item.id), {showsToast: true});
   const removal = useSubmit(() => outbox.discard(item.id));
-  const reviewNotice = !isResolved && outbox.isKeptForReview(item) && (
+  const reviewNotice = isKeptForReview(item) && (
     <Notice message={strings.keptForReview} />
   );
 

@@ -3,6 +3,7 @@ import {settingsStrings as strings} from '../../constants/strings/settings';
 import {formatShortDate, formatTime, getBusinessDate} from '../../domain/dates';
 import {formatMoney} from '../../domain/money';
 import {getErrorMessage} from '../../hooks/getErrorMessage';
+import {isDiscardedByAdmin} from '../../services/sync/outboxItems';
 
 const titles = strings.itemTitles;
 
@@ -21,8 +22,6 @@ const CORRECTABLE_CODES = [
   'instalment_too_small',
   'not_found',
 ];
-
-const RESOLVED_CODE = 'already_resolved';
 
 function describeRecord(
   {entity, op, recordId, payload},
@@ -65,14 +64,15 @@ function describeRecord(
   }
 }
 
-function getReason({status, attempts, lastError}) {
+function getReason(item) {
+  const {status, attempts, lastError} = item;
   if (status === 'failed') {
     return strings.failedReason(attempts);
   }
   if (status === 'waiting') {
     return strings.waitingReason;
   }
-  if (lastError.code === RESOLVED_CODE) {
+  if (isDiscardedByAdmin(item)) {
     return strings.resolvedReason;
   }
   const fieldName = strings.fieldNames[lastError.field];
@@ -102,7 +102,7 @@ export function describeOutboxItem(item, root) {
       .filter(Boolean)
       .join(' · '),
     reason: getReason(item),
-    isResolved: item.lastError?.code === RESOLVED_CODE,
+    isResolved: isDiscardedByAdmin(item),
     correctionRoute: getCorrectionRoute(item, root),
   };
 }

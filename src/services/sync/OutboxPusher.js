@@ -1,6 +1,7 @@
 import {postOutbox} from '../api/sync';
 import {buildChangesUpdate} from './buildChangesUpdate';
 import {
+  appendReviewedItems,
   applyResults,
   hasFailedInOutage,
   isContentError,
@@ -100,8 +101,9 @@ export class OutboxPusher {
 
   async #sendBatch(batch) {
     const {client, getTimestamp, isOnline} = this.#options;
+    const items = appendReviewedItems(batch, this.#database.state.outbox);
     try {
-      return await postOutbox(client, batch, getTimestamp());
+      return await postOutbox(client, items, getTimestamp());
     } catch (error) {
       if (error.status !== 401 && isOnline()) {
         await this.#database.commit(({outbox}) => ({

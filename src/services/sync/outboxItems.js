@@ -1,6 +1,6 @@
 import {ENTITIES} from './entities';
 
-export const MAX_ATTEMPT_COUNT = 10;
+const MAX_ATTEMPT_COUNT = 10;
 
 const MAX_BATCH_SIZE = 200;
 const SLOW_NETWORK_BATCH_SIZE = 20;
@@ -27,6 +27,17 @@ export function toPendingItem(item) {
 /** @type {(item: OutboxItem) => boolean} True when the server has answered for the item and refused it. */
 export function isRefused(item) {
   return item.status === 'rejected' || item.status === 'waiting';
+}
+
+/** @type {(item: OutboxItem) => boolean} True for a refused payment or deposit, which the server keeps in a review item. */
+export function isKeptForReview(item) {
+  const isMoney = item.entity === 'payment' || item.payload.depositPesewas > 0;
+  return isRefused(item) && isMoney && !isDiscardedByAdmin(item);
+}
+
+/** @type {(item: OutboxItem) => boolean} True when an Admin resolved the item's review as void or refunded. */
+export function isDiscardedByAdmin(item) {
+  return item.lastError?.code === 'already_resolved';
 }
 
 /** @type {(item: OutboxItem) => string[]} The ids of the records that must exist before the item is applied. */
@@ -77,6 +88,17 @@ export function selectBatch(items, skippedIds) {
   }
   const isSlow = batch[0]?.lastError?.code === 'timeout';
   return batch.slice(0, isSlow ? SLOW_NETWORK_BATCH_SIZE : MAX_BATCH_SIZE);
+}
+
+/**
+ * Appends the items that are kept for review to a batch. If an Admin has accepted
+ * one, the balances in the answer include it, so the same answer must settle it.
+ * @type {(batch: OutboxItem[], items: OutboxItem[]) => OutboxItem[]}
+ */
+export function appendReviewedItems(batch, items) {
+  return batch.some(needsIsolation)
+    ? batch
+    : [...batch, ...items.filter(isKeptForReview)].slice(0, MAX_BATCH_SIZE);
 }
 
 /** @type {(items: OutboxItem[], batch: OutboxItem[], error: import('../api/errors').AppError) => OutboxItem[]} */
