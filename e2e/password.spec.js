@@ -1,18 +1,10 @@
-import {Account, expect, test} from './support';
-import {apiUrl} from './support/settings';
+import {Account, expect, readMail, test} from './support';
 
 const NEW_PASSWORD = 'a different password';
 
 async function readMailedCode(email) {
-  let code;
-  await expect(async () => {
-    const response = await fetch(
-      `${apiUrl}/dev/mail?to=${encodeURIComponent(email)}`,
-    );
-    const {text} = await response.json();
-    [code] = text.match(/\b[A-Z0-9]{8}\b/);
-  }).toPass();
-  return code;
+  await expect.poll(() => readMail(email)).toBeDefined();
+  return (await readMail(email)).match(/\b[A-Z0-9]{8}\b/)[0];
 }
 
 async function openForgotPassword(openDevice) {
@@ -84,7 +76,7 @@ test('changing the password signs out the other phone with a reason', async ({
   openDevice,
 }) => {
   const otherPhone = await openDevice(worker);
-  await otherPhone.goOffline();
+
   const phone = await openDevice(worker);
   await phone.getTab('Menu').click();
   await phone.getButton('Settings').click();
@@ -94,7 +86,7 @@ test('changing the password signs out the other phone with a reason', async ({
   await phone.getButton('Save new password').click();
   await expect(phone.getText('Password changed')).toBeVisible();
 
-  await otherPhone.goOnline();
+  await otherPhone.reopenApp();
 
   await expect(otherPhone.getText('This phone was signed out')).toBeVisible();
   await expect(phone.getButton('Sync now')).toBeVisible();
