@@ -1,5 +1,5 @@
 import {yupResolver} from '@hookform/resolvers/yup';
-import {useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import {useForm} from 'react-hook-form';
 import {getErrorMessage} from './getErrorMessage';
 import {useSubmit} from './useSubmit';
@@ -13,21 +13,41 @@ function addBlankFields(values, defaultValues) {
 /**
  * A react-hook-form form with a yup schema and a guarded submit().
  * onSubmit receives every field, with undefined for a blank one.
+ * onSaved receives its result and may leave the screen; it is skipped once the user has left.
  * errorFields maps an error code to the name of the field that shows it.
  */
 export function useAppForm({
   schema,
   onSubmit,
+  onSaved,
   errorFields = {},
   ...formOptions
 }) {
   const form = useForm({resolver: yupResolver(schema), ...formOptions});
   const isLeaveAllowed = useRef(false);
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
+  function leaveForm(navigate) {
+    isLeaveAllowed.current = true;
+    navigate();
+    isLeaveAllowed.current = false;
+  }
 
   async function saveValues(values) {
-    isLeaveAllowed.current = true;
     try {
-      await onSubmit(addBlankFields(values, formOptions.defaultValues));
+      const result = await onSubmit(
+        addBlankFields(values, formOptions.defaultValues),
+      );
+      if (onSaved && isMounted.current) {
+        leaveForm(() => onSaved(result));
+      }
     } catch (error) {
       const fieldName = errorFields[error?.code];
       if (!fieldName) {
@@ -38,8 +58,6 @@ export function useAppForm({
         {message: getErrorMessage(error)},
         {shouldFocus: true},
       );
-    } finally {
-      isLeaveAllowed.current = false;
     }
   }
 
@@ -53,8 +71,6 @@ export function useAppForm({
     isSaving: isSubmitting,
     errorMessage,
     canLeave: () => isLeaveAllowed.current,
-    allowLeave: () => {
-      isLeaveAllowed.current = true;
-    },
+    leave: leaveForm,
   };
 }

@@ -1,4 +1,4 @@
-import {useNavigation, useRoute} from '@react-navigation/native';
+import {useRoute} from '@react-navigation/native';
 import {useState} from 'react';
 import {showToast} from '../components/feedback/Toast';
 import {recordStrings} from '../constants/strings/records';
@@ -10,14 +10,13 @@ import {useStores} from './useStores';
  */
 export function useOutboxCorrection() {
   const {outbox} = useStores();
-  const navigation = useNavigation();
+
   const {params} = useRoute();
   const [item] = useState(() => outbox.getById(params?.outboxItemId));
 
   async function resend(fields) {
     await outbox.correct(item.id, fields);
     showToast(recordStrings.resent);
-    navigation.goBack();
   }
 
   return {item, resend};

@@ -16,11 +16,13 @@ export function ForgotPasswordScreen({navigation, route}) {
     defaultValues: {email: login.includes('@') ? login : ''},
     onSubmit: async ({email}) => {
       await session.requestReset(email);
+      return email;
+    },
+    onSaved: email =>
       navigation.navigate(routes.ResetPassword, {
         login: email,
         isCodeSent: true,
-      });
-    },
+      }),
   });
 
   function openCodeEntry() {

@@ -43,23 +43,19 @@ export function useCustomerForm({customerId, isForSale}) {
         .attach(id, photoUri)
         .catch(() => showToast(strings.photo.notSaved, 'danger'));
     }
-    if (isNew) {
-      continueWithCustomer(customer);
-    } else {
-      navigation.goBack();
-    }
+    return customer;
   }
 
   const form = useAppForm({
     schema: customerSchema,
     defaultValues: getDefaultValues(initialRecord),
     onSubmit: saveCustomer,
+    onSaved: isNew ? continueWithCustomer : navigation.goBack,
   });
 
   function selectDuplicate(customer) {
     if (isNew) {
-      form.allowLeave();
-      continueWithCustomer(customer);
+      form.leave(() => continueWithCustomer(customer));
     } else {
       navigation.push(routes.Customer, {customerId: customer.id});
     }

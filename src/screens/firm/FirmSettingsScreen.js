@@ -32,8 +32,8 @@ export function FirmSettingsScreen({navigation}) {
       ]);
       await office.updateFirm(Object.fromEntries(fields));
       showToast(strings.saved);
-      navigation.goBack();
     },
+    onSaved: navigation.goBack,
   });
   const typedGraceDays = useWatch({control: form.control, name: 'graceDays'});
 

@@ -81,7 +81,6 @@ export const InteractionFormScreen = observer(function InteractionFormScreen({
   async function saveInteraction(values) {
     await interactions.create({id, customerId, ...values});
     showToast(values.kind === 'promise' ? strings.promiseSaved : strings.saved);
-    navigation.goBack();
   }
 
   const form = useAppForm({
@@ -89,6 +88,7 @@ export const InteractionFormScreen = observer(function InteractionFormScreen({
     context: {today: clock.today},
     defaultValues: getDefaultValues(draft, openAgreements, clock.today),
     onSubmit: correction.item ? correction.resend : saveInteraction,
+    onSaved: navigation.goBack,
   });
   const isPromise =
     useWatch({control: form.control, name: 'kind'}) === 'promise';

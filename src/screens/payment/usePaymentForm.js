@@ -61,8 +61,13 @@ export function usePaymentForm({
   async function recordPayment(values) {
     const newWarning = warning ? null : await findWarning(values);
     setWarning(newWarning);
-    if (!newWarning) {
-      await payments.record({id, agreementId: agreement.id, ...values});
+    return newWarning
+      ? null
+      : payments.record({id, agreementId: agreement.id, ...values});
+  }
+
+  function openReceipt(payment) {
+    if (payment) {
       const params = {customerId, paymentId: id, isNew: true};
       navigation.dispatch(createReceiptAction(navigation.getState(), params));
     }
@@ -78,6 +83,7 @@ export function usePaymentForm({
       reference,
     },
     onSubmit: correction.item ? correction.resend : recordPayment,
+    onSaved: correction.item ? navigation.goBack : openReceipt,
   });
 
   return {form, warning, dismissWarning: () => setWarning(null)};

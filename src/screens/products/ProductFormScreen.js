@@ -51,8 +51,8 @@ export const ProductFormScreen = observer(function ProductFormScreen({
     onSubmit: async values => {
       await saveRecord(values);
       showToast(strings.saved);
-      navigation.goBack();
     },
+    onSaved: navigation.goBack,
   });
 
   return (

@@ -74,18 +74,18 @@ export function useSaleForm(params) {
   const correction = useOutboxCorrection();
   const id = useRecordId();
 
-  async function saveSale({isExisting, ...fields}) {
+  function saveSale({isExisting, ...fields}) {
     if (correction.item) {
-      await correction.resend({
-        productName: products.getById(fields.productId)?.name,
-        ...fields,
-      });
-      return;
+      const productName = products.getById(fields.productId)?.name;
+      return correction.resend({...fields, productName});
     }
-    await agreements.create({id, ...fields});
-    if (fields.depositPesewas > 0 && !isExisting) {
+    return agreements.create({id, ...fields});
+  }
+
+  function openSale({customerId, depositReceiptNo}) {
+    if (depositReceiptNo) {
       navigation.replace(routes.Receipt, {
-        customerId: fields.customerId,
+        customerId,
         agreementId: id,
         isNew: true,
       });
@@ -103,6 +103,7 @@ export function useSaleForm(params) {
       clock.today,
     ),
     onSubmit: saveSale,
+    onSaved: correction.item ? navigation.goBack : openSale,
   });
   const {setValue} = form;
 

@@ -16,8 +16,8 @@ export function ChangePasswordScreen({navigation}) {
     onSubmit: async values => {
       await session.changePassword(values);
       showToast(strings.passwordChanged);
-      navigation.goBack();
     },
+    onSaved: navigation.goBack,
   });
 
   return (

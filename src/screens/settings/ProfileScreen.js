@@ -19,8 +19,8 @@ export const ProfileScreen = observer(function ProfileScreen({navigation}) {
     onSubmit: async values => {
       await session.updateProfile(values);
       showToast(strings.profileSaved);
-      navigation.goBack();
     },
+    onSaved: navigation.goBack,
   });
 
   return (

@@ -1,8 +1,9 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {renderScreen} from '../../../dev/renderScreen';
 import {fillFields, pressButton} from '../../../dev/testing/screenActions';
 import {
   createTestSale,
+  holdRequest,
   recordTestPayment,
   rejectOutboxItems,
 } from '../../../dev/testing/testFirm';
@@ -135,4 +136,31 @@ test('shows a changed name on the Menu', async () => {
   expect(
     await screen.findByRole('button', {name: /Kofi Ɔpɔku/}),
   ).toBeOnTheScreen();
+});
+
+describe('Back during a slow save of the profile', () => {
+  let request;
+
+  beforeEach(async () => {
+    const {api} = await renderScreen(routes.Settings);
+    request = holdRequest(api, 'PUT /profile');
+    await pressButton(/Kofi Mensah/);
+    await fillFields({'Your name': 'Kofi Adjei'});
+    await pressButton('Save changes');
+    await request.arrival;
+    await pressButton('Back');
+  });
+
+  test('asks before leaving', () => {
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('closes no other screen when the save ends', async () => {
+    await pressButton('Discard');
+
+    await act(async () => request.release());
+
+    await screen.findByText('Profile saved');
+    expect(screen.getByRole('heading', {name: 'Settings'})).toBeOnTheScreen();
+  });
 });

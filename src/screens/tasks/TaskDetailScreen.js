@@ -31,8 +31,8 @@ export const TaskDetailScreen = observer(function TaskDetailScreen({
     onSubmit: async ({doneNote}) => {
       await tasks.complete(taskId, doneNote);
       showToast(strings.completed);
-      navigation.goBack();
     },
+    onSaved: navigation.goBack,
   });
 
   if (!task) {

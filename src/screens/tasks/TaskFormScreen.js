@@ -77,8 +77,8 @@ export const TaskFormScreen = observer(function TaskFormScreen({
           ? strings.saved
           : strings.assigned(users.getName(values.assigneeId)),
       );
-      navigation.goBack();
     },
+    onSaved: navigation.goBack,
   });
 
   const assigneeOptions = users.all
