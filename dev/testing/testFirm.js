@@ -20,7 +20,7 @@ export async function stopTestDevices() {
  * @param {FakeApi} api
  * @param {object} [overrides] Services that replace the defaults.
  */
-export async function createTestDevice(api, overrides) {
+async function createTestDevice(api, overrides) {
   const services = createMemoryServices({
     httpAdapter: api.adapter,
     ...overrides,

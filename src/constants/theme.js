@@ -1,6 +1,6 @@
 import {create} from 'twrnc';
 
-export const tones = {
+const tones = {
   success: {color: '#146C3A', fill: '#E3F6EA'},
   info: {color: '#0062CC', fill: '#E8F5FF'},
   warning: {color: '#8A4B00', fill: '#FFF3E0'},

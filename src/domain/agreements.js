@@ -2,7 +2,12 @@ import {getAgreementStatus} from './ledger';
 
 /** @typedef {import('../services/api/schema').components['schemas']['Agreement']} Agreement */
 
-const STATUS_ORDER = ['delinquent', 'active', 'completed', 'cancelled'];
+export const STATUSES_BY_URGENCY = [
+  'delinquent',
+  'active',
+  'completed',
+  'cancelled',
+];
 
 /** @type {(agreement: Agreement) => boolean} True when it was imported or copied from a paper book. */
 export function isExistingAgreement(agreement) {
@@ -18,7 +23,7 @@ export function hasProtectedGoods(agreement) {
 /** @type {(agreements: Agreement[], today: string) => Agreement[]} By urgency of status, then newest first. */
 export function sortAgreements(agreements, today) {
   const getRank = agreement =>
-    STATUS_ORDER.indexOf(getAgreementStatus(agreement, today));
+    STATUSES_BY_URGENCY.indexOf(getAgreementStatus(agreement, today));
   return [...agreements].sort(
     (first, second) =>
       getRank(first) - getRank(second) ||

@@ -1,4 +1,4 @@
-import {buildAgreement} from '../../dev/sampleRecords';
+import {buildAgreement} from '../../dev/testing/sampleRecords';
 import {hasProtectedGoods} from './agreements';
 
 test.each([

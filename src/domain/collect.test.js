@@ -2,7 +2,7 @@ import {
   buildAgreement,
   buildPayment,
   buildPromise,
-} from '../../dev/sampleRecords';
+} from '../../dev/testing/sampleRecords';
 import {buildCollectList, filterCollectList} from './collect';
 
 const TODAY = '2027-02-15';

@@ -1,8 +1,7 @@
+import {STATUSES_BY_URGENCY} from './agreements';
 import {sortItems} from './collections';
 import {summarizeAgreement} from './ledger';
 import {sumAmounts} from './money';
-
-const STATUS_PRECEDENCE = ['delinquent', 'active', 'completed', 'cancelled'];
 
 /**
  * Totals a customer's open agreements.
@@ -20,7 +19,7 @@ export function summarizeCustomer(agreements, today) {
     summaries.filter(summary => summary.nextDue),
     summary => summary.nextDue.date,
   );
-  const status = STATUS_PRECEDENCE.find(candidate =>
+  const status = STATUSES_BY_URGENCY.find(candidate =>
     summaries.some(summary => summary.status === candidate),
   );
   return {

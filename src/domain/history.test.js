@@ -1,4 +1,4 @@
-import {buildAgreement, buildPayment} from '../../dev/sampleRecords';
+import {buildAgreement, buildPayment} from '../../dev/testing/sampleRecords';
 import {listMoneyReceived} from './history';
 
 test('lists the deposit after later payments', () => {

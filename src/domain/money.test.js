@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {PROPERTY_OPTIONS} from '../../dev/arbitraries';
+import {PROPERTY_OPTIONS} from '../../dev/testing/arbitraries';
 import {MAX_AMOUNT_PESEWAS} from '../constants/limits';
 import {
   abbreviateAmount,

@@ -1,4 +1,4 @@
-import {buildAgreement, buildPayment} from '../../dev/sampleRecords';
+import {buildAgreement, buildPayment} from '../../dev/testing/sampleRecords';
 import {summarizeAgreement} from './ledger';
 import {
   findPaymentWarning,

@@ -1,4 +1,4 @@
-import {buildPayment, buildPromise} from '../../dev/sampleRecords';
+import {buildPayment, buildPromise} from '../../dev/testing/sampleRecords';
 import {getPromiseStatus} from './promises';
 
 const PROMISE = buildPromise({

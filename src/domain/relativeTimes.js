@@ -1,5 +1,6 @@
 import {format} from 'date-fns/format';
 import {timeStrings as strings} from '../constants/strings/office';
+import {groupItems} from './collections';
 import {
   countDaysBetween,
   formatShortDate,
@@ -58,14 +59,12 @@ export function formatDateRange({from, to}, today) {
  * @returns {{key: string, title: string, items: T[]}[]} One section a business date, which is its key.
  */
 export function groupByDay(records, getTime, today) {
-  const sectionsByDate = new Map();
-  for (const record of records) {
-    const key = getBusinessDate(getTime(record));
-    if (!sectionsByDate.has(key)) {
-      const title = formatDayTitle(key, today);
-      sectionsByDate.set(key, {key, title, items: []});
-    }
-    sectionsByDate.get(key).items.push(record);
-  }
-  return [...sectionsByDate.values()];
+  const groups = groupItems(records, record =>
+    getBusinessDate(getTime(record)),
+  );
+  return [...groups].map(([date, items]) => ({
+    key: date,
+    title: formatDayTitle(date, today),
+    items,
+  }));
 }

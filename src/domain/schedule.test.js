@@ -1,5 +1,8 @@
 import fc from 'fast-check';
-import {createTermsArbitrary, PROPERTY_OPTIONS} from '../../dev/arbitraries';
+import {
+  createTermsArbitrary,
+  PROPERTY_OPTIONS,
+} from '../../dev/testing/arbitraries';
 import cases from '../../testdata/schedules.json';
 import {sumAmounts} from './money';
 import {buildSchedule, calculateFinancedAmount} from './schedule';

@@ -44,6 +44,5 @@ export function useSubmit(action, {showsToast = false} = {}) {
     submit,
     isSubmitting: state.isSubmitting,
     errorMessage: state.errorMessage,
-    clearError: () => setState(current => ({...current, errorMessage: null})),
   };
 }

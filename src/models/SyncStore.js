@@ -4,10 +4,10 @@ import {LiveConnection} from '../services/sync/LiveConnection';
 import {Synchronizer} from '../services/sync/Synchronizer';
 import {SyncLoop} from '../services/sync/SyncLoop';
 
-export const ADMIN_POLL_INTERVAL_MS = 5000;
+const ADMIN_POLL_INTERVAL_MS = 5000;
 export const WORKER_POLL_INTERVAL_MS = 30_000;
 // A socket can die without closing, so a live phone still polls.
-export const LIVE_POLL_INTERVAL_MS = 120_000;
+const LIVE_POLL_INTERVAL_MS = 120_000;
 
 /** Decides when to sync, and reports the state for the banner. */
 export class SyncStore {

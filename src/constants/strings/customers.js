@@ -1,3 +1,5 @@
+import {formatCount} from './counts';
+
 export const customerStrings = {
   listTitle: 'Customers',
   newCustomer: 'New customer',
@@ -29,8 +31,7 @@ export const customerStrings = {
   newSale: 'New sale',
   addNote: 'Add note',
   noSalesMessage: 'Nothing has been sold to this customer yet.',
-  showClosed: count =>
-    count === 1 ? 'Show 1 closed agreement' : `Show ${count} closed agreements`,
+  showClosed: count => `Show ${formatCount(count, 'closed agreement')}`,
   noNotesTitle: 'No notes yet.',
   noNotesMessage: 'Visits, calls and promises to pay appear here.',
   details: {

@@ -1,6 +1,6 @@
 export const menuStrings = {
   title: 'Menu',
-  roles: {admin: 'Admin', worker: 'Worker'},
+
   fieldGroup: 'Sell and collect',
   moneyGroup: 'Money',
   firmGroup: 'Firm',

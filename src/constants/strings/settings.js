@@ -3,7 +3,7 @@ export const settingsStrings = {
   sync: 'Sync',
   lastSynced: 'Last synced',
   neverSynced: 'Not yet',
-  todayAt: time => `Today, ${time}`,
+
   waiting: 'Waiting to sync',
   nothingWaiting: 'Nothing',
   photosWaiting: 'Photos to upload',

@@ -1,4 +1,6 @@
-const formatItemCount = count => (count === 1 ? '1 item' : `${count} items`);
+import {formatCount} from './counts';
+
+const formatItemCount = count => formatCount(count, 'item');
 
 const withPendingCount = (status, count) =>
   count > 0 ? `${status} ${formatItemCount(count)} waiting to sync.` : status;

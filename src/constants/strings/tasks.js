@@ -1,3 +1,5 @@
+import {formatCount} from './counts';
+
 export const taskStrings = {
   title: 'Tasks',
   newTask: 'New task',
@@ -18,7 +20,7 @@ export const taskStrings = {
     done: 'Done',
     cancelled: 'Cancelled',
   },
-  daysLate: count => (count === 1 ? '1 day late' : `${count} days late`),
+  daysLate: count => `${formatCount(count, 'day')} late`,
   tomorrow: 'Tomorrow',
   quoteNote: note => `“${note}”`,
   emptyTitle: 'No tasks yet.',
@@ -49,7 +51,7 @@ export const taskStrings = {
   doneNotePlaceholder: 'A short note for the office',
   markDone: 'Mark as done',
   completed: 'Task marked as done',
-  callCustomer: name => `Call ${name}`,
+
   logPayment: 'Log payment',
   cancelTask: 'Cancel task',
   confirmCancel: 'Yes, cancel it',

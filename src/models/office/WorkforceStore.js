@@ -1,4 +1,4 @@
-import {normalizePhone} from '../../domain/phone';
+import {parseLogin} from '../../domain/login';
 import * as invitesApi from '../../services/api/invites';
 import * as workersApi from '../../services/api/workers';
 
@@ -19,11 +19,8 @@ export class WorkforceStore {
 
   /** @param {{login: string, role: string}} invite login is an email or a phone number, as typed. */
   createInvite({login, role}) {
-    const contact = login.includes('@')
-      ? {email: login}
-      : {phone: normalizePhone(login)};
     return this.queries.sendChange(client =>
-      invitesApi.createInvite(client, {...contact, role}),
+      invitesApi.createInvite(client, {...parseLogin(login), role}),
     );
   }
 

@@ -18,9 +18,10 @@ import {agreementListStrings as strings} from '../../constants/strings/agreement
 import {filterOpenAgreements} from '../../domain/agreementFilters';
 import {sumAmounts} from '../../domain/money';
 import {useStores} from '../../hooks/useStores';
-import {FirstSyncState, SyncBanner} from '../shared';
 import {AgentFilter} from '../shared/AgentFilter';
+import {FirstSyncState} from '../shared/FirstSyncState';
 import {createOptions} from '../shared/options';
+import {SyncBanner} from '../shared/SyncBanner';
 import {AgreementListRow} from './AgreementListRow';
 import {SelectionFooter} from './SelectionFooter';
 

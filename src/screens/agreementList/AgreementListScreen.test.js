@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {renderScreen, selectOption} from '../../../dev/renderScreen';
+import {renderScreen, selectOption} from '../../../dev/testing/renderScreen';
 import {createTestSale} from '../../../dev/testing/testFirm';
 import {routes} from '../../constants/routes';
 

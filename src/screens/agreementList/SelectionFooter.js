@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {Button, Columns, SectionHeader} from '../../components';
 import {agreementListStrings as strings} from '../../constants/strings/agreementList';
 import {commonStrings} from '../../constants/strings/common';
-import {OnlineButton} from '../shared';
+import {OnlineButton} from '../shared/OnlineButton';
 import {ReassignSheet} from './ReassignSheet';
 
 /** onChange receives the new set of ids, or null to leave selection mode. */

@@ -1,6 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Refusal} from '../../../dev/fakeApi/Refusal';
-import {renderScreen} from '../../../dev/renderScreen';
+import {renderScreen} from '../../../dev/testing/renderScreen';
 import {pressButton} from '../../../dev/testing/screenActions';
 import {routes} from '../../constants/routes';
 

@@ -3,7 +3,7 @@ import {authStrings as strings} from '../../constants/strings/auth';
 import {acceptInviteSchema} from '../../domain/schemas/account';
 import {useAppForm} from '../../hooks/useAppForm';
 import {useStores} from '../../hooks/useStores';
-import {DiscardGuard} from '../shared';
+import {DiscardGuard} from '../shared/DiscardGuard';
 import {CodeField, NameField, NewPasswordField} from './AuthFields';
 import {AuthForm} from './AuthForm';
 

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 import {IconTile, Screen, Text} from '../../components';
 import {tw} from '../../constants/theme';
-import {FormFooter} from '../shared';
+import {FormFooter} from '../shared/FormFooter';
 
 /** The layout of the signed-out forms that open from Sign in. */
 export function AuthForm({form, icon, title, message, submitLabel, children}) {

@@ -3,7 +3,7 @@ import {authStrings as strings} from '../../constants/strings/auth';
 import {confirmResetSchema} from '../../domain/schemas/account';
 import {useAppForm} from '../../hooks/useAppForm';
 import {useStores} from '../../hooks/useStores';
-import {DiscardGuard} from '../shared';
+import {DiscardGuard} from '../shared/DiscardGuard';
 import {CodeField, LoginField, NewPasswordField} from './AuthFields';
 import {AuthForm} from './AuthForm';
 

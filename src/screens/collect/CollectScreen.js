@@ -22,7 +22,8 @@ import {
   searchRecords,
 } from '../../domain/search';
 import {useStores} from '../../hooks/useStores';
-import {FirstSyncState, SyncBanner} from '../shared';
+import {FirstSyncState} from '../shared/FirstSyncState';
+import {SyncBanner} from '../shared/SyncBanner';
 import {CollectRow} from './CollectRow';
 import {ProgressCard} from './ProgressCard';
 import {useCollectList} from './useCollectList';

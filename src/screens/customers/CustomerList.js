@@ -2,7 +2,7 @@ import {observer} from 'mobx-react-lite';
 import {useDeferredValue} from 'react';
 import {CardList, NoResults} from '../../components';
 import {useStores} from '../../hooks/useStores';
-import {FirstSyncState} from '../shared';
+import {FirstSyncState} from '../shared/FirstSyncState';
 import {CustomerRow} from './CustomerRow';
 
 /** onSelect must keep its identity between renders, or every row renders again. */

@@ -4,7 +4,7 @@ import {agreementStrings} from '../../constants/strings/agreements';
 import {customerStrings} from '../../constants/strings/customers';
 import {formatPhone} from '../../domain/phone';
 import {useStores} from '../../hooks/useStores';
-import {PendingBadge} from '../shared';
+import {PendingBadge} from '../shared/PendingBadge';
 
 const STATUS_COLORS = {delinquent: 'danger', completed: 'success'};
 

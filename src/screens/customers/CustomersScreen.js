@@ -12,8 +12,8 @@ import {
 import {routes} from '../../constants/routes';
 import {customerStrings as strings} from '../../constants/strings/customers';
 import {tw} from '../../constants/theme';
-import {SyncBanner} from '../shared';
 import {createOptions} from '../shared/options';
+import {SyncBanner} from '../shared/SyncBanner';
 import {CustomerList} from './CustomerList';
 
 const FILTERS = createOptions(strings.filters);

@@ -4,7 +4,8 @@ import {firmStrings as strings} from '../../constants/strings/firm';
 import {firmSchema} from '../../domain/schemas/office';
 import {useAppForm} from '../../hooks/useAppForm';
 import {useStores} from '../../hooks/useStores';
-import {DiscardGuard, FormFooter} from '../shared';
+import {DiscardGuard} from '../shared/DiscardGuard';
+import {FormFooter} from '../shared/FormFooter';
 
 export function FirmSettingsScreen({navigation}) {
   const {office, session} = useStores();
@@ -53,7 +54,7 @@ export function FirmSettingsScreen({navigation}) {
         form={form}
         name="phone"
         label={strings.phone}
-        keyboardType="phone-pad"
+        inputMode="tel"
         nextField="address"
       />
       <TextField
@@ -69,7 +70,7 @@ export function FirmSettingsScreen({navigation}) {
         label={strings.graceDays}
         hint={strings.graceDaysHint}
         suffix={strings.graceDaysSuffix}
-        keyboardType="number-pad"
+        inputMode="numeric"
         nextField="noticeText"
       />
       {Number(typedGraceDays) !== graceDays && (

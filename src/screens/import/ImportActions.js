@@ -6,7 +6,7 @@ import {commonStrings} from '../../constants/strings/common';
 import {importStrings as strings} from '../../constants/strings/import';
 import {useStores} from '../../hooks/useStores';
 import {useSubmit} from '../../hooks/useSubmit';
-import {OnlineButton} from '../shared';
+import {OnlineButton} from '../shared/OnlineButton';
 
 const FILE_ERROR_CODES = ['too_large', 'unreadable_file'];
 

@@ -5,8 +5,8 @@ import {routes} from '../../constants/routes';
 import {paymentStrings} from '../../constants/strings/payments';
 import {formatTime} from '../../domain/dates';
 import {useStores} from '../../hooks/useStores';
-import {PendingBadge} from '../shared';
 import {METHOD_TILES} from '../payment/methods';
+import {PendingBadge} from '../shared/PendingBadge';
 
 export const CollectionRow = observer(function CollectionRow({payment}) {
   const navigation = useNavigation();

@@ -17,7 +17,7 @@ import {paymentStrings as strings} from '../../constants/strings/payments';
 import {formatAmount, formatMoney, parseAmount} from '../../domain/money';
 import {getExpectedAmount} from '../../domain/payments';
 import {useStores} from '../../hooks/useStores';
-import {DiscardGuard} from '../shared';
+import {DiscardGuard} from '../shared/DiscardGuard';
 import {RejectionNotice} from '../shared/RejectionNotice';
 import {AllocationPreview} from './AllocationPreview';
 import {METHOD_OPTIONS} from './methods';

@@ -6,7 +6,7 @@ import {paymentStrings as strings} from '../../constants/strings/payments';
 import {formatDate, formatTime} from '../../domain/dates';
 import {getPaymentDate} from '../../domain/payments';
 import {useStores} from '../../hooks/useStores';
-import {PendingBadge} from '../shared';
+import {PendingBadge} from '../shared/PendingBadge';
 import {METHOD_TILES} from './methods';
 
 function describePayment(payment, agentName) {

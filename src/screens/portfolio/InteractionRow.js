@@ -7,8 +7,8 @@ import {formatDateTime, formatShortDate} from '../../domain/dates';
 import {formatMoney} from '../../domain/money';
 import {getPromiseStatus} from '../../domain/promises';
 import {useStores} from '../../hooks/useStores';
-import {PendingBadge} from '../shared';
 import {KIND_ICONS} from '../interaction/kindIcons';
+import {PendingBadge} from '../shared/PendingBadge';
 
 const PROMISE_BADGES = {
   kept: {tone: 'success', icon: icons.success},

@@ -4,7 +4,7 @@ import {Amount, icons, IconTile, ListRow} from '../../components';
 import {routes} from '../../constants/routes';
 import {productStrings as strings} from '../../constants/strings/products';
 import {formatPercent} from '../../domain/money';
-import {PendingBadge} from '../shared';
+import {PendingBadge} from '../shared/PendingBadge';
 
 export const ProductRow = memo(function ProductRow({product}) {
   const navigation = useNavigation();

@@ -17,8 +17,9 @@ import {productStrings as strings} from '../../constants/strings/products';
 import {tw} from '../../constants/theme';
 import {searchByName} from '../../domain/search';
 import {useStores} from '../../hooks/useStores';
-import {FirstSyncState, SyncBanner} from '../shared';
+import {FirstSyncState} from '../shared/FirstSyncState';
 import {createOptions} from '../shared/options';
+import {SyncBanner} from '../shared/SyncBanner';
 import {ProductRow} from './ProductRow';
 
 const filterOptions = createOptions(strings.filters);

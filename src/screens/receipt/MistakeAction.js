@@ -7,7 +7,7 @@ import {useAppForm} from '../../hooks/useAppForm';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useRecordId} from '../../hooks/useRecordId';
 import {useStores} from '../../hooks/useStores';
-import {OnlineButton} from '../shared';
+import {OnlineButton} from '../shared/OnlineButton';
 
 function ReasonSheet({
   strings,

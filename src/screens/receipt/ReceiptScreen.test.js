@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {renderScreen} from '../../../dev/renderScreen';
+import {renderScreen} from '../../../dev/testing/renderScreen';
 import {fillFields, pressButton} from '../../../dev/testing/screenActions';
 import {
   createTestSale,

@@ -3,7 +3,7 @@ import {icons, Screen, SegmentedControl} from '../../components';
 import {reportStrings as strings} from '../../constants/strings/reports';
 import {getMonthStart} from '../../domain/dates';
 import {useStores} from '../../hooks/useStores';
-import {OnlineButton} from '../shared';
+import {OnlineButton} from '../shared/OnlineButton';
 import {createOptions} from '../shared/options';
 import {ArrearsReport} from './ArrearsReport';
 import {ExportMenu} from './ExportMenu';

@@ -17,7 +17,7 @@ import {tw} from '../../constants/theme';
 import {formatMoment} from '../../domain/relativeTimes';
 import {explainReview} from '../../domain/reviews';
 import {useStores} from '../../hooks/useStores';
-import {OnlineButton} from '../shared';
+import {OnlineButton} from '../shared/OnlineButton';
 
 function Decision({review, today}) {
   const {outcome} = strings.resolutions[review.resolution];

@@ -4,7 +4,8 @@ import {Notice, Screen} from '../../components';
 import {saleStrings as strings} from '../../constants/strings/agreements';
 import {formatMoney} from '../../domain/money';
 import {useStores} from '../../hooks/useStores';
-import {DiscardGuard, FormFooter} from '../shared';
+import {DiscardGuard} from '../shared/DiscardGuard';
+import {FormFooter} from '../shared/FormFooter';
 import {RejectionNotice} from '../shared/RejectionNotice';
 import {
   ExistingAgreementFields,

@@ -1,5 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {renderScreen, selectOption} from '../../../dev/renderScreen';
+import {renderScreen, selectOption} from '../../../dev/testing/renderScreen';
 import {fillFields, pressButton} from '../../../dev/testing/screenActions';
 import {createTestSale} from '../../../dev/testing/testFirm';
 import {routes} from '../../constants/routes';

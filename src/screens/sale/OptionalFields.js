@@ -9,7 +9,7 @@ import {
   TextField,
 } from '../../components';
 import {saleStrings as strings} from '../../constants/strings/agreements';
-import {DateField} from '../shared';
+import {DateField} from '../shared/DateField';
 
 export function ExistingAgreementFields({form, today}) {
   const isExisting = useWatch({control: form.control, name: 'isExisting'});

@@ -17,7 +17,7 @@ import {formatAmount, formatMoney, formatPercent} from '../../domain/money';
 import {formatPhone} from '../../domain/phone';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useStores} from '../../hooks/useStores';
-import {CustomerSheet} from '../shared';
+import {CustomerSheet} from '../shared/CustomerSheet';
 import {ProductSheet} from './ProductSheet';
 
 function ChoiceRow({choice, prompt, icon, error, onPress}) {

@@ -13,7 +13,7 @@ import {
 } from '../../constants/strings/agreements';
 import {parseAmount} from '../../domain/money';
 import {METHOD_OPTIONS} from '../payment/methods';
-import {DateField} from '../shared';
+import {DateField} from '../shared/DateField';
 import {createOptions} from '../shared/options';
 
 const FREQUENCY_OPTIONS = createOptions(agreementStrings.frequencies);

@@ -5,7 +5,8 @@ import {changePasswordSchema} from '../../domain/schemas/account';
 import {useAppForm} from '../../hooks/useAppForm';
 import {useStores} from '../../hooks/useStores';
 import {NewPasswordField} from '../auth/AuthFields';
-import {DiscardGuard, FormFooter} from '../shared';
+import {DiscardGuard} from '../shared/DiscardGuard';
+import {FormFooter} from '../shared/FormFooter';
 
 export function ChangePasswordScreen({navigation}) {
   const {session} = useStores();

@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {Avatar, Card, ListRow} from '../../components';
-import {menuStrings} from '../../constants/strings/menu';
+import {officeStrings} from '../../constants/strings/office';
 import {useStores} from '../../hooks/useStores';
 
 export const ProfileCard = observer(function ProfileCard({onPress}) {
@@ -11,7 +11,7 @@ export const ProfileCard = observer(function ProfileCard({onPress}) {
       <ListRow
         leading={<Avatar name={user.name} size={48} tone="info" />}
         title={user.name}
-        subtitle={`${menuStrings.roles[user.role]} · ${firm.name}`}
+        subtitle={`${officeStrings.roles[user.role]} · ${firm.name}`}
         hasChevron
         onPress={onPress}
       />

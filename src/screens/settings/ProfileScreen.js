@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {Avatar, Card, DetailRow, Screen, showToast} from '../../components';
-import {menuStrings} from '../../constants/strings/menu';
+import {officeStrings} from '../../constants/strings/office';
 import {settingsStrings as strings} from '../../constants/strings/settings';
 import {tw} from '../../constants/theme';
 import {formatPhone} from '../../domain/phone';
@@ -8,7 +8,8 @@ import {profileSchema} from '../../domain/schemas/account';
 import {useAppForm} from '../../hooks/useAppForm';
 import {useStores} from '../../hooks/useStores';
 import {NameField} from '../auth/AuthFields';
-import {DiscardGuard, FormFooter} from '../shared';
+import {DiscardGuard} from '../shared/DiscardGuard';
+import {FormFooter} from '../shared/FormFooter';
 
 export const ProfileScreen = observer(function ProfileScreen({navigation}) {
   const {session} = useStores();
@@ -44,7 +45,10 @@ export const ProfileScreen = observer(function ProfileScreen({navigation}) {
         {Boolean(user.phone) && (
           <DetailRow label={strings.phone} value={formatPhone(user.phone)} />
         )}
-        <DetailRow label={strings.role} value={menuStrings.roles[user.role]} />
+        <DetailRow
+          label={strings.role}
+          value={officeStrings.roles[user.role]}
+        />
         <DetailRow label={strings.firm} value={firm.name} />
       </Card>
       <DiscardGuard form={form} />

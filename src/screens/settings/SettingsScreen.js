@@ -11,7 +11,7 @@ import {settingsStrings as strings} from '../../constants/strings/settings';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useOnlineAction} from '../../hooks/useOnlineAction';
 import {useStores} from '../../hooks/useStores';
-import {SyncBanner} from '../shared';
+import {SyncBanner} from '../shared/SyncBanner';
 import {FailedItemCard} from './FailedItemCard';
 import {ProfileCard} from './ProfileCard';
 import {SignOutSheet} from './SignOutSheet';

@@ -2,19 +2,10 @@ import {observer} from 'mobx-react-lite';
 import {Card, DetailRow, icons, showToast} from '../../components';
 import {settingsStrings as strings} from '../../constants/strings/settings';
 import {syncStrings} from '../../constants/strings/sync';
-import {formatDateTime, formatTime, getBusinessDate} from '../../domain/dates';
+import {formatMoment} from '../../domain/relativeTimes';
 import {useStores} from '../../hooks/useStores';
 import {useSubmit} from '../../hooks/useSubmit';
-import {OnlineButton} from '../shared';
-
-function formatLastSync(lastSyncAt, today) {
-  if (!lastSyncAt) {
-    return strings.neverSynced;
-  }
-  return getBusinessDate(lastSyncAt) === today
-    ? strings.todayAt(formatTime(lastSyncAt))
-    : formatDateTime(lastSyncAt);
-}
+import {OnlineButton} from '../shared/OnlineButton';
 
 export const SyncCard = observer(function SyncCard() {
   const {clock, outbox, photos, sync} = useStores();
@@ -29,7 +20,11 @@ export const SyncCard = observer(function SyncCard() {
     <Card>
       <DetailRow
         label={strings.lastSynced}
-        value={formatLastSync(sync.lastSyncAt, clock.today)}
+        value={
+          sync.lastSyncAt
+            ? formatMoment(sync.lastSyncAt, clock.today)
+            : strings.neverSynced
+        }
       />
       <DetailRow
         label={strings.waiting}

@@ -1,7 +1,7 @@
 import {routes} from '../../constants/routes';
 import {settingsStrings as strings} from '../../constants/strings/settings';
-import {formatShortDate, formatTime, getBusinessDate} from '../../domain/dates';
 import {formatMoney} from '../../domain/money';
+import {formatMoment} from '../../domain/relativeTimes';
 import {getErrorMessage} from '../../hooks/getErrorMessage';
 import {isDiscardedByAdmin} from '../../services/sync/outboxItems';
 
@@ -91,14 +91,10 @@ function getCorrectionRoute({entity, status, lastError}, {session}) {
 /** Describes an unsent outbox item in the user's words, with the form that can correct it. */
 export function describeOutboxItem(item, root) {
   const {title, name} = describeRecord(item, root);
-  const date = formatShortDate(
-    getBusinessDate(item.createdAt),
-    root.clock.today,
-  );
 
   return {
     title,
-    subtitle: [name, `${date}, ${formatTime(item.createdAt)}`]
+    subtitle: [name, formatMoment(item.createdAt, root.clock.today)]
       .filter(Boolean)
       .join(' · '),
     reason: getReason(item),

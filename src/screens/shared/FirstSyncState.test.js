@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {renderScreen} from '../../../dev/renderScreen';
+import {renderScreen} from '../../../dev/testing/renderScreen';
 import {pressButton} from '../../../dev/testing/screenActions';
 import {ADMIN_EMAIL, TEST_PASSWORD} from '../../../dev/testing/testFirm';
 import {routes} from '../../constants/routes';

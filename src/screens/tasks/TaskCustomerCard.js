@@ -1,20 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {
-  Avatar,
-  Button,
-  Card,
-  IconButton,
-  icons,
-  ListRow,
-} from '../../components';
+import {Avatar, Button, Card, icons, ListRow} from '../../components';
 import {routes} from '../../constants/routes';
 import {taskStrings as strings} from '../../constants/strings/tasks';
 import {tw} from '../../constants/theme';
 import {formatPhone} from '../../domain/phone';
-import {useServices} from '../../hooks/useServices';
 import {useStores} from '../../hooks/useStores';
-import {useSubmit} from '../../hooks/useSubmit';
+import {CallButton} from '../shared/CallButton';
 
 export const TaskCustomerCard = observer(function TaskCustomerCard({
   customerId,
@@ -22,11 +14,8 @@ export const TaskCustomerCard = observer(function TaskCustomerCard({
 }) {
   const navigation = useNavigation();
   const {customers} = useStores();
-  const {links} = useServices();
+
   const customer = customers.getById(customerId);
-  const call = useSubmit(() => links.openDialer(customer.phone), {
-    showsToast: true,
-  });
 
   if (!customer) {
     return null;
@@ -37,14 +26,7 @@ export const TaskCustomerCard = observer(function TaskCustomerCard({
         leading={<Avatar name={customer.fullName} />}
         title={customer.fullName}
         subtitle={customer.addressText || formatPhone(customer.phone)}
-        trailing={
-          <IconButton
-            isRound
-            icon={icons.call}
-            label={strings.callCustomer(customer.fullName)}
-            onPress={call.submit}
-          />
-        }
+        trailing={<CallButton customer={customer} />}
         onPress={() => navigation.navigate(routes.Customer, {customerId})}
       />
       {isCollectionDue &&

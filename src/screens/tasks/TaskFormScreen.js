@@ -16,7 +16,10 @@ import {useAppForm} from '../../hooks/useAppForm';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useRecordEditor} from '../../hooks/useRecordEditor';
 import {useStores} from '../../hooks/useStores';
-import {CustomerSheet, DateField, DiscardGuard, FormFooter} from '../shared';
+import {CustomerSheet} from '../shared/CustomerSheet';
+import {DateField} from '../shared/DateField';
+import {DiscardGuard} from '../shared/DiscardGuard';
+import {FormFooter} from '../shared/FormFooter';
 import {createOptions} from '../shared/options';
 import {RejectionNotice} from '../shared/RejectionNotice';
 

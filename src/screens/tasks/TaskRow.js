@@ -6,7 +6,7 @@ import {routes} from '../../constants/routes';
 import {taskStrings as strings} from '../../constants/strings/tasks';
 import {tw} from '../../constants/theme';
 import {useStores} from '../../hooks/useStores';
-import {PendingBadge} from '../shared';
+import {PendingBadge} from '../shared/PendingBadge';
 import {TaskBadge} from './TaskBadge';
 import {taskTypes} from './taskTypes';
 

@@ -5,7 +5,7 @@ import {taskStrings as strings} from '../../constants/strings/tasks';
 import {tw} from '../../constants/theme';
 import {formatDate, formatDateTime} from '../../domain/dates';
 import {useStores} from '../../hooks/useStores';
-import {PendingBadge} from '../shared';
+import {PendingBadge} from '../shared/PendingBadge';
 import {TaskBadge} from './TaskBadge';
 import {taskTypes} from './taskTypes';
 

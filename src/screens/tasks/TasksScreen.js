@@ -13,7 +13,8 @@ import {routes} from '../../constants/routes';
 import {taskStrings as strings} from '../../constants/strings/tasks';
 import {groupTasks} from '../../domain/tasks';
 import {useStores} from '../../hooks/useStores';
-import {FirstSyncState, SyncBanner} from '../shared';
+import {FirstSyncState} from '../shared/FirstSyncState';
+import {SyncBanner} from '../shared/SyncBanner';
 import {TaskRow} from './TaskRow';
 
 function filterTasks(tasks, status) {

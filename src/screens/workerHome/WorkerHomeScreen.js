@@ -22,7 +22,8 @@ import {formatAmount, formatMoney} from '../../domain/money';
 import {getFirstName} from '../../domain/names';
 import {useStores} from '../../hooks/useStores';
 import {useCollectList} from '../collect/useCollectList';
-import {FirstSyncState, SyncBanner} from '../shared';
+import {FirstSyncState} from '../shared/FirstSyncState';
+import {SyncBanner} from '../shared/SyncBanner';
 import {TaskRow} from '../tasks/TaskRow';
 
 const MAX_TASK_COUNT = 5;

@@ -2,15 +2,13 @@ import {View} from 'react-native';
 import {Button, Card, Columns, icons, showToast, Text} from '../../components';
 import {codeStrings as strings} from '../../constants/strings/workers';
 import {tw} from '../../constants/theme';
+import {useActionRunner} from '../../hooks/useActionRunner';
 import {useServices} from '../../hooks/useServices';
-import {useSubmit} from '../../hooks/useSubmit';
 
 /** A single-use code that the Admin passes on. */
 export function CodeCard({code, instructions, shareMessage}) {
   const {clipboard, share} = useServices();
-  const sharing = useSubmit(() => share.shareText({message: shareMessage}), {
-    showsToast: true,
-  });
+  const runAction = useActionRunner();
 
   function copyCode() {
     clipboard.copyText(code);
@@ -46,7 +44,9 @@ export function CodeCard({code, instructions, shareMessage}) {
           size="small"
           icon={icons.share}
           label={strings.share}
-          onPress={sharing.submit}
+          onPress={() =>
+            runAction(() => share.shareText({message: shareMessage}))
+          }
         />
       </Columns>
     </Card>

@@ -1,8 +1,8 @@
 import {inviteStrings as strings} from '../../constants/strings/workers';
 import {formatDate, getBusinessDate} from '../../domain/dates';
+import {formatLogin} from '../../domain/login';
 import {useStores} from '../../hooks/useStores';
 import {CodeCard} from './CodeCard';
-import {formatLogin} from './formatLogin';
 
 export function InviteCode({invite}) {
   const {firm} = useStores().session;

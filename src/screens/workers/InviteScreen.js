@@ -17,7 +17,8 @@ import {tw} from '../../constants/theme';
 import {inviteSchema} from '../../domain/schemas/account';
 import {useAppForm} from '../../hooks/useAppForm';
 import {useStores} from '../../hooks/useStores';
-import {DiscardGuard, FormFooter} from '../shared';
+import {DiscardGuard} from '../shared/DiscardGuard';
+import {FormFooter} from '../shared/FormFooter';
 import {createOptions} from '../shared/options';
 import {InviteCode} from './InviteCode';
 
@@ -47,7 +48,7 @@ function InviteForm({onBack, onCreate}) {
         name="login"
         label={strings.login}
         hint={strings.loginHint}
-        keyboardType="email-address"
+        inputMode="email"
         autoCapitalize="none"
         autoCorrect={false}
         onSubmit={form.submit}

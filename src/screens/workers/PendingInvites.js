@@ -11,10 +11,10 @@ import {
 import {officeStrings} from '../../constants/strings/office';
 import {inviteStrings as strings} from '../../constants/strings/workers';
 import {formatShortDate, getBusinessDate} from '../../domain/dates';
+import {formatLogin} from '../../domain/login';
 import {useStores} from '../../hooks/useStores';
 import {useSubmit} from '../../hooks/useSubmit';
-import {OnlineButton} from '../shared';
-import {formatLogin} from './formatLogin';
+import {OnlineButton} from '../shared/OnlineButton';
 import {InviteCode} from './InviteCode';
 
 export function PendingInvites({invites, onSelect}) {

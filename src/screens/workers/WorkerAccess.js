@@ -9,12 +9,12 @@ import {
 } from '../../components';
 import {accessStrings as strings} from '../../constants/strings/workers';
 import {formatTime} from '../../domain/dates';
+import {formatLogin} from '../../domain/login';
 import {useOnlineAction} from '../../hooks/useOnlineAction';
 import {useStores} from '../../hooks/useStores';
 import {useSubmit} from '../../hooks/useSubmit';
 import {CodeCard} from './CodeCard';
 import {DeactivateSheet} from './DeactivateSheet';
-import {formatLogin} from './formatLogin';
 
 const CHANGES = {
   signOut: (workforce, userId) => workforce.signOutDevices(userId),

@@ -10,11 +10,11 @@ import {
 } from '../../components';
 import {routes} from '../../constants/routes';
 import {workerStrings as strings} from '../../constants/strings/workers';
+import {formatLogin} from '../../domain/login';
 import {useQuery} from '../../hooks/useQuery';
 import {useStores} from '../../hooks/useStores';
 import {CallButton} from '../shared/CallButton';
 import {QueryPlaceholder, StaleNotice} from '../shared/QueryState';
-import {formatLogin} from './formatLogin';
 import {WorkerAccess} from './WorkerAccess';
 import {WorkerFigures} from './WorkerFigures';
 import {WorkerHeading} from './WorkerHeading';

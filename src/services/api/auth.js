@@ -1,14 +1,7 @@
-import {normalizePhone} from '../../domain/phone';
+import {parseLogin} from '../../domain/login';
 
 /** @typedef {import('./client').Client} Client */
 /** @typedef {import('./schema').components['schemas']} Schemas */
-
-function parseLogin(login) {
-  const text = login.trim();
-  return text.includes('@')
-    ? {email: text}
-    : {phone: normalizePhone(text) ?? text};
-}
 
 async function postData(client, path, body) {
   return (await client.post(path, body)).data;

@@ -5,6 +5,7 @@ import {getPickerDates} from './pickerDates';
 
 // The library's component resets the open dialog whenever a callback prop
 // changes, which a sync would cause; this one opens it once.
+/** @param {{value: string, minimumDate?: string, maximumDate?: string, onSelect: (date: string) => void, onDismiss: () => void}} props */
 export function DatePicker({onSelect, onDismiss, ...dates}) {
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({

@@ -7,6 +7,7 @@ import {fromLocalDate} from '../../domain/dates';
 import {getPickerDates} from './pickerDates';
 
 // The calendar also reports a change of month, so a date needs confirming.
+/** @param {{value: string, minimumDate?: string, maximumDate?: string, onSelect: (date: string) => void, onDismiss: () => void}} props */
 export function DatePicker({value, onSelect, onDismiss, ...limits}) {
   const [selectedDate, setSelectedDate] = useState(value);
   return (

@@ -1,5 +1,6 @@
 import {Image} from 'expo-image';
 
+/** @param {{uri: string, style?: object, accessibilityLabel?: string}} props */
 export function Photo({uri, style, accessibilityLabel}) {
   return (
     <Image

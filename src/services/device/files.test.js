@@ -3,11 +3,11 @@ import {
   exists,
   mkdir,
   writeFile,
-} from '../../../dev/fakeFileSystem';
+} from '../../../dev/testing/fakeFileSystem';
 import {files} from './files';
 
 jest.mock('@dr.pogodin/react-native-fs', () =>
-  jest.requireActual('../../../dev/fakeFileSystem'),
+  jest.requireActual('../../../dev/testing/fakeFileSystem'),
 );
 
 const BYTES = Uint8Array.of(0, 128, 255);

@@ -1,9 +1,9 @@
 import {TurboModuleRegistry} from 'react-native';
-import {exists} from '../../../dev/fakeFileSystem';
+import {exists} from '../../../dev/testing/fakeFileSystem';
 import {share} from './share';
 
 jest.mock('@dr.pogodin/react-native-fs', () =>
-  jest.requireActual('../../../dev/fakeFileSystem'),
+  jest.requireActual('../../../dev/testing/fakeFileSystem'),
 );
 jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
   const registry = jest.requireActual(

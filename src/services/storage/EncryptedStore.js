@@ -2,7 +2,7 @@ import {splitIntoChunks} from '../../domain/collections';
 import {AppError} from '../api/errors';
 import {runStorageOperation} from './storageErrors';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 export const FORMAT_VERSION_KEY = 'formatVersion';
 
 /** SQLite on Android binds under 1,000 parameters in one statement. */

@@ -113,7 +113,7 @@ export const ENTITIES = {
 };
 
 /** @type {(value: unknown) => boolean} */
-export function isBlank(value) {
+function isBlank(value) {
   return value === undefined || value === null || value === '';
 }
 

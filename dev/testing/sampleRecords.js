@@ -1,4 +1,4 @@
-import {createLedgerState} from '../src/domain/ledger';
+import {createLedgerState} from '../../src/domain/ledger';
 
 const GRACE_DAYS = 7;
 

@@ -7,11 +7,11 @@ import {
 } from '@testing-library/react-native';
 import {setTimeout} from 'node:timers/promises';
 import {Platform} from 'react-native';
-import {AppProviders} from '../src/AppProviders';
-import {routes} from '../src/constants/routes';
-import {listScreensForRole} from '../src/navigation/roleScreens';
-import {RootNavigator} from '../src/navigation/RootNavigator';
-import {createTestFirm, stopTestDevices} from './testing/testFirm';
+import {AppProviders} from '../../src/AppProviders';
+import {routes} from '../../src/constants/routes';
+import {listScreensForRole} from '../../src/navigation/roleScreens';
+import {RootNavigator} from '../../src/navigation/RootNavigator';
+import {createTestFirm, stopTestDevices} from './testFirm';
 
 const MOUNT_TIMER_DELAY_MS = 50;
 

@@ -3,9 +3,9 @@ import {
   MAX_AMOUNT_PESEWAS,
   MAX_INSTALMENT_COUNT,
   MAX_MARKUP_BASIS_POINTS,
-} from '../src/constants/limits';
-import {addDaysToDate} from '../src/domain/dates';
-import {FREQUENCIES, hasValidInstalments} from '../src/domain/schedule';
+} from '../../src/constants/limits';
+import {addDaysToDate} from '../../src/domain/dates';
+import {FREQUENCIES, hasValidInstalments} from '../../src/domain/schedule';
 
 export const PROPERTY_OPTIONS = {seed: 20270210, numRuns: 300};
 
