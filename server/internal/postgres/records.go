@@ -34,12 +34,12 @@ func findRecordsByID[Row identifiedRow, Record any](
 		return records, nil
 	}
 	var rows []Row
-	// The order and limit force one primary key lookup for each id. A plan for id = ANY(?) or id = requested.id
+	// The range, order and limit force one primary key lookup for each id. A plan for id = ANY(?) or id = requested.id
 	// that is cached while the table is small reads all of the firm's rows, also after the table has grown.
 	query := tx.db.Raw(`
 		SELECT record.* FROM unnest(?::uuid[]) AS requested (id), LATERAL (
-			SELECT * FROM `+table+` WHERE firm_id = ? AND id >= requested.id ORDER BY id LIMIT 1
-		) AS record WHERE record.id = requested.id`, toUUIDArray(ids), tx.Firm.ID)
+			SELECT * FROM `+table+` WHERE firm_id = ? AND id BETWEEN requested.id AND requested.id ORDER BY id LIMIT 1
+		) AS record`, toUUIDArray(ids), tx.Firm.ID)
 	if err := query.Find(&rows).Error; err != nil {
 		return nil, err
 	}
