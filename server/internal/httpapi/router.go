@@ -6,19 +6,12 @@ import (
 	"net/http"
 
 	"github.com/gin-gonic/gin"
-	"github.com/klauspost/compress/gzhttp"
 	"github.com/prometheus/client_golang/prometheus"
 
 	"kakra/server/api"
 	"kakra/server/internal/domain"
 	"kakra/server/internal/service"
 )
-
-// Below this size, gzip's header and framing outweigh its saving.
-const minCompressedBytes = 256
-
-// Agents pay for their data, and this level makes a first sync 5% smaller than the default does.
-const gzipLevel = 8
 
 // Options are the dependencies of the router.
 type Options struct {
@@ -77,12 +70,7 @@ func NewRouter(options Options) (http.Handler, error) {
 		},
 	})
 
-	// gin-contrib/gzip with a minimum length drops a short first write, such as a CSV's byte order mark.
-	compress, err := gzhttp.NewWrapper(gzhttp.MinSize(minCompressedBytes), gzhttp.CompressionLevel(gzipLevel), gzhttp.EnableZstd(false))
-	if err != nil {
-		return nil, err
-	}
-	return compress(engine), nil
+	return compressResponses(engine)
 }
 
 // forbidCaching keeps responses out of the phone's HTTP cache, which is not encrypted.
