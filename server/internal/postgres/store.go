@@ -35,6 +35,7 @@ type Store struct {
 	pool        *sql.DB
 	databaseURL string
 	keyring     *encryption.Keyring
+	writeQueue  *writeQueue
 }
 
 // Open connects to databaseURL and applies pending migrations.
@@ -59,7 +60,7 @@ func Open(ctx context.Context, databaseURL string, poolSize int, keyring *encryp
 	if err := applyMigrations(ctx, pool); err != nil {
 		return nil, errors.Join(fmt.Errorf("apply migrations: %w", err), pool.Close())
 	}
-	return &Store{db: db, pool: pool, databaseURL: databaseURL, keyring: keyring}, nil
+	return &Store{db: db, pool: pool, databaseURL: databaseURL, keyring: keyring, writeQueue: newWriteQueue()}, nil
 }
 
 // applyMigrations holds an advisory lock, so that several processes can start together.

@@ -33,8 +33,10 @@ type Tx struct {
 // Write runs fn in a transaction that holds the lock on the firm's row.
 // The lock serialises the firm's ledger and puts change numbers in commit order.
 func (s *Store) Write(ctx context.Context, firmID uuid.UUID, fn func(tx *Tx) error) error {
-	return s.db.WithContext(ctx).Transaction(func(db *gorm.DB) error {
-		return s.writeFirm(db, firmID, fn)
+	return s.writeQueue.runWrite(ctx, firmID, func() error {
+		return s.db.WithContext(ctx).Transaction(func(db *gorm.DB) error {
+			return s.writeFirm(db, firmID, fn)
+		})
 	})
 }
 
