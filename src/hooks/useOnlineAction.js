@@ -5,10 +5,15 @@ import {useStores} from './useStores';
 export function useOnlineAction() {
   const {isOnline} = useStores().sync;
 
-  function requireOnline(action) {
-    return isOnline
-      ? action
-      : {...action, isDisabled: true, detail: commonStrings.needsInternet};
+  /** With isPending, the action also waits for the records that it concerns to sync. */
+  function requireOnline(action, {isPending = false} = {}) {
+    if (isOnline && !isPending) {
+      return action;
+    }
+    const detail = isOnline
+      ? commonStrings.syncFirst
+      : commonStrings.needsInternet;
+    return {...action, isDisabled: true, detail};
   }
 
   return {isOnline, requireOnline};

@@ -56,7 +56,6 @@ export const agreementStrings = {
   searchCollectors: 'Search by name',
   currentCollector: 'Current collector',
   collectorChanged: name => `${name} now collects this agreement`,
-  syncFirst: 'Available once this has synced',
 };
 
 export const cancelStrings = {

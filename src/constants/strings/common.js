@@ -23,6 +23,7 @@ export const commonStrings = {
   withCount: (label, count) => (count > 0 ? `${label}, ${count}` : label),
   withValue: (label, value) => `${label}: ${value}`,
   needsInternet: 'Needs internet',
+  syncFirst: 'Available once this has synced',
   withNeedsInternet: label => `${label} (needs internet)`,
   discardTitle: 'Discard your changes?',
   discardMessage: 'What you entered here has not been saved.',

@@ -5,6 +5,7 @@ export const officeStrings = {
   allAgents: 'All agents',
   offlineFigures: moment => `You are offline. Last updated: ${moment}.`,
   staleFigures: moment => `Could not update. Last updated: ${moment}.`,
+  updatingFigures: moment => `Updating. Last updated: ${moment}.`,
   offlineTitle: 'You are offline',
   offlineMessage: 'This will load when you are back online.',
   showOlder: 'Show older',

@@ -1,4 +1,5 @@
 import {action, makeObservable, observable, observableRef} from 'mobx';
+import {getBusinessDate} from '../../domain/dates';
 
 /**
  * The last response to one server request. Requests run one at a time, so an
@@ -31,10 +32,14 @@ export class Query {
     });
   }
 
-  /** True while `data` is shown but cannot be brought up to date. */
+  /** True while `data` cannot be brought up to date, or its "today" is an earlier day. */
   get isStale() {
+    const {clock, sync} = this.context;
     return (
-      this.data !== null && (this.error !== null || !this.context.sync.isOnline)
+      this.data !== null &&
+      (this.error !== null ||
+        !sync.isOnline ||
+        getBusinessDate(this.fetchedAt) < clock.today)
     );
   }
 

@@ -1,5 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {renderScreen} from '../../../dev/testing/renderScreen';
+import {holdRequest} from '../../../dev/testing/testFirm';
 import {routes} from '../../constants/routes';
 
 const ANALYTICS = {
@@ -124,4 +125,16 @@ test('loads the figures on retry after a server error', async () => {
   await user.press(retryButton);
 
   expect(await screen.findByText('0 payments')).toBeOnTheScreen();
+});
+
+test('dates yesterday’s figures until today’s arrive', async () => {
+  const {api, firm} = await renderScreen(routes.AdminHome, {role: 'admin'});
+  await screen.findByText('Collected today');
+  holdRequest(api, 'GET /analytics');
+
+  await act(async () => firm.setTime('2027-02-16T00:00:01Z'));
+
+  expect(
+    screen.getByText('Updating. Last updated: Yesterday, 09:00.'),
+  ).toBeOnTheScreen();
 });

@@ -20,17 +20,14 @@ export const AgreementMenu = observer(function AgreementMenu({
 }) {
   const navigation = useNavigation();
   const {session, office} = useStores();
-  const {isOnline, requireOnline} = useOnlineAction();
+  const {requireOnline} = useOnlineAction();
   const runAction = useActionRunner();
   const menu = useDisclosure();
   const collectorSheet = useDisclosure();
   const cancelSheet = useDisclosure();
 
-  function requireSynced(action) {
-    return isOnline && agreement.isPending
-      ? {...action, isDisabled: true, detail: strings.syncFirst}
-      : requireOnline(action);
-  }
+  const requireSynced = action =>
+    requireOnline(action, {isPending: agreement.isPending});
 
   function sharePdf() {
     showToast(strings.preparingPdf, 'info');

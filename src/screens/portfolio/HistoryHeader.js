@@ -17,7 +17,7 @@ export const HistoryHeader = observer(function HistoryHeader({
   agreements,
   payments,
 }) {
-  const {session, clock, office, sync} = useStores();
+  const {session, clock, office} = useStores();
   const {share, links} = useServices();
   const {requireOnline} = useOnlineAction();
   const runAction = useActionRunner();
@@ -31,11 +31,9 @@ export const HistoryHeader = observer(function HistoryHeader({
       today: clock.today,
     });
 
-  // The server draws the PDF, so it needs this phone's unsent payments first.
-  async function sharePdf() {
+  function sharePdf() {
     showToast(agreementStrings.preparingPdf, 'info');
-    await sync.syncNow();
-    await office.documents.shareStatementPdf(customer.id);
+    return office.documents.shareStatementPdf(customer.id);
   }
 
   const actions = [
@@ -53,11 +51,15 @@ export const HistoryHeader = observer(function HistoryHeader({
           share.shareText({title: strings.title, message: buildText()}),
         ),
     },
-    requireOnline({
-      label: strings.pdf,
-      icon: icons.document,
-      onPress: () => runAction(sharePdf),
-    }),
+    // The server draws the PDF, so its balances would omit this phone's unsent payments.
+    requireOnline(
+      {
+        label: strings.pdf,
+        icon: icons.document,
+        onPress: () => runAction(sharePdf),
+      },
+      {isPending: agreements.some(agreement => agreement.isPending)},
+    ),
   ];
 
   return (

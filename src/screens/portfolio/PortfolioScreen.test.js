@@ -58,3 +58,18 @@ test('opens the statement in the SMS composer', async () => {
     expect(services.links.openedLinks).toMatchObject(expected),
   );
 });
+
+test('withholds the PDF statement while the server lacks a payment', async () => {
+  await renderScreen(routes.Customer, {
+    prepare: async ({api, device}) => {
+      const {customer, agreement} = await createTestSale(device);
+      api.setFault(503);
+      await recordTestPayment(device, agreement, 30_000);
+      return {customerId: customer.id};
+    },
+  });
+
+  await pressButton('Send statement');
+
+  expect(screen.getByRole('button', {name: /Share as PDF/})).toBeDisabled();
+});

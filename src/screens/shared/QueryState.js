@@ -42,6 +42,11 @@ export const StaleNotice = observer(function StaleNotice({query, children}) {
     return children;
   }
   const moment = formatMoment(query.fetchedAt, clock.today);
+  if (sync.isOnline && !query.error) {
+    return (
+      <Notice icon={icons.syncing} message={strings.updatingFigures(moment)} />
+    );
+  }
   return sync.isOnline ? (
     <Notice
       tone="warning"
