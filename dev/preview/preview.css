@@ -28,6 +28,13 @@ body {
   display: flex;
 }
 
+/* As on a phone, a covered screen keeps its layout. Without one, FlashList
+   measures every row as 0 high, and mounts all of them to fill the viewport. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* A phone draws no focus ring around a text field. */
 input,
 textarea {

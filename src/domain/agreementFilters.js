@@ -1,4 +1,4 @@
-import {getCachedSummary, isAgreementOpen} from './ledger';
+import {isAgreementOpen, summarizeAgreement} from './ledger';
 
 /** @typedef {import('./ledger').Agreement} Agreement */
 
@@ -34,7 +34,7 @@ export function filterOpenAgreements(agreements, filter, today) {
     .filter(isAgreementOpen)
     .map(agreement => ({
       agreement,
-      summary: getCachedSummary(agreement, today),
+      summary: summarizeAgreement(agreement, today),
     }))
     .filter(({summary}) => FILTERS[filter](summary))
     .sort(

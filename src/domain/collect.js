@@ -1,6 +1,6 @@
 import {groupItems, sortNewestFirst} from './collections';
 import {addDaysToDate, getBusinessDate} from './dates';
-import {getCachedSummary} from './ledger';
+import {isAgreementOpen, summarizeAgreement} from './ledger';
 import {sumAmounts} from './money';
 import {getExpectedAmount} from './payments';
 import {getPromiseStatus, sumPaidTowardPromise} from './promises';
@@ -54,10 +54,7 @@ function getPromisedAmount(promise, summary, payments) {
 
 // An open promise has its own entry, which replaces that of an instalment due then or later.
 function createEntries(agreement, customerInteractions, payments, today) {
-  const summary = getCachedSummary(agreement, today);
-  if (!summary.nextDue) {
-    return [];
-  }
+  const summary = summarizeAgreement(agreement, today);
   const interactions = customerInteractions.filter(
     item => (item.agreementId ?? agreement.id) === agreement.id,
   );
@@ -111,14 +108,16 @@ export function buildCollectList({agreements, interactions, payments, today}) {
   );
   const paymentsByCustomer = groupItems(payments, item => item.customerId);
   const lastDate = addDaysToDate(today, LOOK_AHEAD_DAYS);
-  const allEntries = agreements.flatMap(agreement =>
-    createEntries(
-      agreement,
-      interactionsByCustomer.get(agreement.customerId) ?? [],
-      paymentsByCustomer.get(agreement.customerId) ?? [],
-      today,
-    ),
-  );
+  const allEntries = agreements
+    .filter(isAgreementOpen)
+    .flatMap(agreement =>
+      createEntries(
+        agreement,
+        interactionsByCustomer.get(agreement.customerId) ?? [],
+        paymentsByCustomer.get(agreement.customerId) ?? [],
+        today,
+      ),
+    );
   const entries = allEntries.filter(entry => entry.date === today);
   const paidAgreements = agreements.filter(
     agreement => agreement.lastPaymentDate === today,

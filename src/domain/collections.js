@@ -55,15 +55,16 @@ export function updateSortedItems(sortedItems, items, getKey) {
   const keptItems = sortedItems.filter(item => newItems.delete(item));
   const result = [];
   let keptIndex = 0;
-  for (const item of sortItems([...newItems], getKey)) {
-    const key = getKey(item);
+  const newItemsByKey = groupItems([...newItems], getKey);
+  // Without a comparator, the engine compares the strings natively.
+  for (const key of [...newItemsByKey.keys()].sort()) {
     while (
       keptIndex < keptItems.length &&
       getKey(keptItems[keptIndex]) <= key
     ) {
       result.push(keptItems[keptIndex++]);
     }
-    result.push(item);
+    result.push(...newItemsByKey.get(key));
   }
   return result.concat(keptItems.slice(keptIndex));
 }

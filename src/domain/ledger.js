@@ -1,5 +1,4 @@
 import {addDaysToDate, countDaysBetween} from './dates';
-import {memoizeByRecord} from './memoize';
 import {
   buildSchedule,
   calculateFinancedAmount,
@@ -133,9 +132,6 @@ export function summarizeAgreement(agreement, today) {
     nextDue,
   };
 }
-
-/** summarizeAgreement for a list that is computed again whenever one of its agreements changes. */
-export const getCachedSummary = memoizeByRecord(summarizeAgreement);
 
 function getInstalmentStatus(instalment, amountPaidPesewas, today) {
   if (amountPaidPesewas === instalment.amountDuePesewas) {

@@ -56,16 +56,8 @@ export class AgreementStore {
   #pending = createCachedValue(() => this.#applyPaymentItems());
   #stored = createCachedValue(() => this.#collection.listRecords());
   #all = createCachedValue(() => this.#overlay(this.#stored.get(), () => true));
-  #storedRecentSales = createCachedValue(() =>
-    this.#stored.get().filter(this.#createRecentSaleFilter()),
-  );
-  #ownRecentSales = createCachedValue(() =>
-    sortNewestFirst(
-      this.#overlay(
-        this.#storedRecentSales.get(),
-        this.#createRecentSaleFilter(),
-      ),
-    ),
+  #storedSalesToday = createCachedValue(() =>
+    this.#stored.get().filter(this.#createOwnSaleFilter()),
   );
 
   constructor(account) {
@@ -81,12 +73,12 @@ export class AgreementStore {
     return this.#all.get();
   }
 
-  get count() {
-    return this.#view.all.length;
-  }
-
-  get ownRecentSales() {
-    return this.#ownRecentSales.get();
+  /** The user's new sales of today. */
+  get ownToday() {
+    return this.#overlay(
+      this.#storedSalesToday.get(),
+      this.#createOwnSaleFilter(),
+    );
   }
 
   /** The sales that the server has not accepted yet. */
@@ -159,12 +151,12 @@ export class AgreementStore {
     return mergeRecords(agreements, pending);
   }
 
-  #createRecentSaleFilter() {
-    const {userId, payments} = this.#account;
-    const fromDate = payments.recentFromDate;
+  #createOwnSaleFilter() {
+    const {userId, clock} = this.#account;
+    const {today} = clock;
     return sale =>
+      sale.saleDate === today &&
       sale.agentId === userId &&
-      sale.saleDate >= fromDate &&
       !isExistingAgreement(sale);
   }
 

@@ -1,6 +1,5 @@
 import {updateSortedItems} from '../domain/collections';
 import {summarizeCustomer} from '../domain/customerSummary';
-import {addDaysToDate} from '../domain/dates';
 import {memoizeByRecord} from '../domain/memoize';
 import {normalizeNationalId} from '../domain/nationalId';
 import {normalizePhone} from '../domain/phone';
@@ -11,19 +10,13 @@ function isOpen(agreement) {
   return agreement.balancePesewas > 0 && !agreement.cancelledAt;
 }
 
-function createDelinquencyFilter(date) {
-  return agreement => isOpen(agreement) && agreement.delinquentFromDate <= date;
-}
-
 // These read stored fields only, because they run over every agreement of the firm.
 const AGREEMENT_FILTERS = {
   owing: () => isOpen,
-  delinquent: ({clock}) => createDelinquencyFilter(clock.today),
-  // An instalment is overdue exactly when its grace period ends within graceDays.
-  overdue: ({clock, database}) =>
-    createDelinquencyFilter(
-      addDaysToDate(clock.today, database.state.firm.graceDays),
-    ),
+  delinquent:
+    ({clock: {today}}) =>
+    agreement =>
+      isOpen(agreement) && agreement.delinquentFromDate <= today,
   mine:
     ({userId}) =>
     agreement =>
@@ -37,10 +30,7 @@ export class CustomerStore {
   #account;
   #view;
   #sortedCustomers = [];
-  #lists = {
-    all: createCachedValue(() => this.#sortCustomers()),
-    paidUp: createCachedValue(() => this.#listPaidUp()),
-  };
+  #lists = {all: createCachedValue(() => this.#sortCustomers())};
 
   constructor(account) {
     this.#account = account;
@@ -69,7 +59,7 @@ export class CustomerStore {
     return selectValue(() => this.getById(id)?.fullName);
   }
 
-  /** @param {'all' | 'owing' | 'overdue' | 'delinquent' | 'mine' | 'paidUp'} filter */
+  /** @param {'all' | 'owing' | 'delinquent' | 'mine'} filter */
   search(query, filter = 'all') {
     return getSearchResult(this.#lists[filter].get(), query);
   }
@@ -113,11 +103,5 @@ export class CustomerStore {
   #findCustomerIds(isIncluded) {
     const agreements = this.#account.agreements.all.filter(isIncluded);
     return new Set(agreements.map(agreement => agreement.customerId));
-  }
-
-  #listPaidUp() {
-    const buyerIds = this.#findCustomerIds(({cancelledAt}) => !cancelledAt);
-    const owingIds = this.#findCustomerIds(isOpen);
-    return this.all.filter(({id}) => buyerIds.has(id) && !owingIds.has(id));
   }
 }

@@ -4,7 +4,6 @@ import {getBalance} from '../domain/ledger';
 import {sumAmounts} from '../domain/money';
 import {getPaymentDate} from '../domain/payments';
 import {AppError} from '../services/api/errors';
-import {getRecentFromDate} from '../services/storage/layout';
 import {RecordView} from './RecordView';
 
 const MAX_POSITION_AGE_MS = 300_000;
@@ -45,24 +44,35 @@ export class PaymentStore {
       deriveFields: (_, customerId) => ({customerId}),
     });
     this.#voidRequests = new RecordView(account, 'voidRequest');
-    makeObservable(this, {
-      recentFromDate: computed,
-      ownToday: computed,
-      todayTotals: computed,
-    });
-  }
-
-  get recentFromDate() {
-    return getRecentFromDate(this.#account.clock.today);
+    makeObservable(this, {ownToday: computed, todayTotals: computed});
   }
 
   get ownToday() {
     const {today} = this.#account.clock;
-    return sortNewestFirst(this.#listOwnPayments(today, today), 'recordedAt');
+    const payments = this.#view.all.filter(
+      payment => !payment.voidedAt && getPaymentDate(payment) === today,
+    );
+    return sortNewestFirst(payments, 'recordedAt');
   }
 
   get todayTotals() {
-    return this.getOwnTotals(this.#account.clock.today);
+    const payments = this.ownToday;
+    const deposits = this.#account.agreements.ownToday
+      .filter(sale => sale.cancelOutcome !== 'mistake')
+      .map(sale => ({
+        amountPesewas: sale.depositPesewas,
+        method: sale.depositMethod,
+      }));
+    const sumByMethod = (records, method) =>
+      sumAmounts(records.filter(record => record.method === method));
+    return {
+      collectedPesewas: sumAmounts(payments),
+      paymentCount: payments.length,
+      cashPesewas: sumByMethod(payments, 'cash'),
+      momoPesewas: sumByMethod(payments, 'momo'),
+      cashDepositsPesewas: sumByMethod(deposits, 'cash'),
+      momoDepositsPesewas: sumByMethod(deposits, 'momo'),
+    };
   }
 
   /** The payments that the server has not accepted yet. */
@@ -85,35 +95,6 @@ export class PaymentStore {
       customerId,
     );
     return sortNewestFirst(payments, 'recordedAt');
-  }
-
-  /** fromDate is recentFromDate or later. */
-  getOwnTotals(fromDate, toDate = this.#account.clock.today) {
-    const payments = this.#listOwnPayments(fromDate, toDate);
-    const deposits = this.#account.agreements.ownRecentSales
-      .filter(
-        sale =>
-          sale.depositPesewas > 0 &&
-          sale.cancelOutcome !== 'mistake' &&
-          sale.saleDate >= fromDate &&
-          sale.saleDate <= toDate,
-      )
-      .map(sale => ({
-        amountPesewas: sale.depositPesewas,
-        method: sale.depositMethod,
-      }));
-    const sumByMethod = (records, method) =>
-      sumAmounts(records.filter(record => record.method === method));
-    return {
-      collectedPesewas: sumAmounts(payments),
-      paymentCount: payments.length,
-      cashPesewas: sumByMethod(payments, 'cash'),
-      momoPesewas: sumByMethod(payments, 'momo'),
-      depositsPesewas: sumAmounts(deposits),
-      depositCount: deposits.length,
-      cashDepositsPesewas: sumByMethod(deposits, 'cash'),
-      momoDepositsPesewas: sumByMethod(deposits, 'momo'),
-    };
   }
 
   /** Starts to look for the position of the next payment. Without one, the payment has no coordinates. */
@@ -149,13 +130,6 @@ export class PaymentStore {
     return sortNewestFirst(
       this.#voidRequests.all.filter(request => request.paymentId === paymentId),
     )[0];
-  }
-
-  #listOwnPayments(fromDate, toDate) {
-    return this.#view.all.filter(payment => {
-      const date = getPaymentDate(payment);
-      return !payment.voidedAt && date >= fromDate && date <= toDate;
-    });
   }
 
   #getRecentPosition() {

@@ -9,7 +9,15 @@ import {
 const NONCE_TEXT_LENGTH = 16;
 const TAG_LENGTH = 16;
 
-const importKey = key => AESEncryptionKey.import(key, 'base64');
+// A start decrypts hundreds of values, and each import is a native call.
+const importedKeys = new Map();
+
+async function importKey(key) {
+  if (!importedKeys.has(key)) {
+    importedKeys.set(key, await AESEncryptionKey.import(key, 'base64'));
+  }
+  return importedKeys.get(key);
+}
 
 /** AES-256-GCM. Sealed text is the base64 of nonce, ciphertext and tag. */
 export const cipher = {

@@ -1,8 +1,4 @@
-import {
-  addDaysToDate,
-  getBusinessDate,
-  getMonthStart,
-} from '../../domain/dates';
+import {addDaysToDate, getBusinessDate} from '../../domain/dates';
 
 const RECENT_PAYMENT_DAYS = 7;
 const RECENT_PROMISE_DAYS = 30;
@@ -30,20 +26,13 @@ export const CACHED_STATE = {
   },
 };
 
-/** @type {(today: string) => string} The first date of the user's recent payments. */
-export function getRecentFromDate(today) {
-  const weekAgo = addDaysToDate(today, -RECENT_PAYMENT_DAYS);
-  const monthStart = getMonthStart(today);
-  return weekAgo < monthStart ? weekAgo : monthStart;
-}
-
 /** @type {(today: string) => string} The earliest promise date that is held in memory. */
 export function getPromiseFromDate(today) {
   return addDaysToDate(today, -RECENT_PROMISE_DAYS);
 }
 
 function createRecentPaymentFilter({userId, today}) {
-  const fromDate = getRecentFromDate(today);
+  const fromDate = addDaysToDate(today, -RECENT_PAYMENT_DAYS);
   return payment =>
     payment.agentId === userId &&
     (getBusinessDate(payment.recordedAt) >= fromDate ||
