@@ -17,7 +17,7 @@ async function listTaskStatuses(admin) {
   return items.map(task => task.status);
 }
 
-test('an item that the server refused is listed, and sent by Try again', async ({
+test('an item that the server refused is listed, and sent once the role is restored', async ({
   admin,
   openDevice,
 }) => {
@@ -42,7 +42,6 @@ test('an item that the server refused is listed, and sent by Try again', async (
   ).toBeVisible();
 
   await setManagerRole('admin');
-  await phone.getButton('Try again').click();
 
   await expect
     .poll(() => admin.sendRequest('GET', '/products'))
