@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {tw} from '../../constants/theme';
 import {Divider} from '../layout/Divider';
@@ -11,6 +11,10 @@ const getEntryType = entry => (entry.section ? 'section' : 'item');
 
 // FlashList's default anchors the first visible row, which hides rows inserted above it.
 const NO_SCROLL_ANCHOR = {disabled: true};
+
+// FlashList computes a layout for each of its entries, on screen or not, so a
+// long list is handed over in steps as the user scrolls.
+const ENTRY_COUNT_STEP = 500;
 
 function buildItemEntries(items) {
   return items.map((item, index) => ({
@@ -61,6 +65,19 @@ export function CardList({
     () => (sections ? buildSectionEntries(sections) : buildItemEntries(items)),
     [items, sections],
   );
+  const [entryLimit, setEntryLimit] = useState(ENTRY_COUNT_STEP);
+  const data = useMemo(
+    () => entries.slice(0, entryLimit),
+    [entries, entryLimit],
+  );
+
+  function handleEndReached() {
+    if (entries.length > entryLimit) {
+      setEntryLimit(entryLimit + ENTRY_COUNT_STEP);
+    } else {
+      onEndReached?.();
+    }
+  }
 
   function renderEntry({item: {section, item, isFirst, isLast}}) {
     if (section) {
@@ -84,7 +101,7 @@ export function CardList({
 
   return (
     <FlashList
-      data={entries}
+      data={data}
       renderItem={renderEntry}
       keyExtractor={({section, item}) =>
         section ? `section:${section.key}` : String(keyExtractor(item))
@@ -104,7 +121,7 @@ export function CardList({
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
-      onEndReached={onEndReached}
+      onEndReached={handleEndReached}
     />
   );
 }
