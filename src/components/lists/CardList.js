@@ -5,6 +5,7 @@ import {tw} from '../../constants/theme';
 import {Divider} from '../layout/Divider';
 import {SectionHeader} from '../layout/SectionHeader';
 import {useRefreshControl} from '../layout/useRefreshControl';
+import {useGuardedCell} from './useGuardedCell';
 
 const getItemId = item => item.id;
 const getEntryType = entry => (entry.section ? 'section' : 'item');
@@ -70,6 +71,7 @@ export function CardList({
     () => entries.slice(0, entryLimit),
     [entries, entryLimit],
   );
+  const GuardedCell = useGuardedCell(data.length);
 
   function handleEndReached() {
     if (entries.length > entryLimit) {
@@ -106,6 +108,7 @@ export function CardList({
       keyExtractor={({section, item}) =>
         section ? `section:${section.key}` : String(keyExtractor(item))
       }
+      CellRendererComponent={GuardedCell}
       getItemType={getEntryType}
       extraData={extraData}
       ListHeaderComponent={
