@@ -2,10 +2,11 @@ import {Dimensions} from 'react-native';
 import {commonStrings} from '../constants/strings/common';
 import {tw} from '../constants/theme';
 import {abbreviateAmount, formatAmount} from '../domain/money';
-import {Text} from './Text';
+import {MAX_FONT_SCALE, Text} from './Text';
 
 const NARROWEST_WIDTH = 320;
 const WIDTH_PER_CHARACTER = 24;
+const CURRENCY_LENGTH = commonStrings.currency.length;
 
 // fitLength is the number of characters that fit on the narrowest screen.
 const sizes = {
@@ -15,10 +16,16 @@ const sizes = {
   main: {fontSize: 36, currencySize: 18, fitLength: 9},
 };
 
-function getFittedFontSize({fontSize, fitLength}, characterCount) {
+/** Shrinks a long amount, and limits the system's font scale to the width that remains. */
+function fitAmount({fontSize, fitLength}, characterCount) {
   const extraWidth = Dimensions.get('window').width - NARROWEST_WIDTH;
   const capacity = fitLength + extraWidth / WIDTH_PER_CHARACTER;
-  return fontSize * Math.min(1, capacity / characterCount);
+  const headroom =
+    (capacity + CURRENCY_LENGTH) / (characterCount + CURRENCY_LENGTH);
+  return {
+    fontSize: Math.floor(fontSize * Math.min(1, capacity / characterCount)),
+    maxFontScale: Math.min(MAX_FONT_SCALE, Math.max(1, headroom)),
+  };
 }
 
 export function Amount({
@@ -30,14 +37,15 @@ export function Amount({
   isAbbreviated,
   style,
 }) {
-  const {fontSize, currencySize} = sizes[size];
   const digits = isAbbreviated
     ? abbreviateAmount(pesewas)
     : formatAmount(pesewas);
+  const {currencySize} = sizes[size];
+  const {fontSize, maxFontScale} = fitAmount(sizes[size], digits.length);
   const isRow = size === 'row';
   const weight = isRow ? 'semibold' : 'bold';
 
-  // No lineHeight: it does not shrink with adjustsFontSizeToFit, which large font scales rely on.
+  // No lineHeight: it does not shrink with adjustsFontSizeToFit.
   return (
     <Text
       variant="inherit"
@@ -46,9 +54,10 @@ export function Amount({
       isTabular={isRow}
       numberOfLines={1}
       adjustsFontSizeToFit
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         {
-          fontSize: getFittedFontSize(sizes[size], digits.length),
+          fontSize,
           minHeight: Math.round(fontSize * 1.25),
           letterSpacing: isRow ? 0 : fontSize * -0.015,
         },
@@ -59,6 +68,7 @@ export function Amount({
         <Text
           variant="inherit"
           weight="semibold"
+          maxFontSizeMultiplier={maxFontScale}
           color={color === 'heading' ? 'secondary' : color}
           style={{fontSize: currencySize, letterSpacing: 0}}>
           {commonStrings.currency}

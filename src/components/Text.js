@@ -1,7 +1,7 @@
 import {Text as NativeText} from 'react-native';
 import {colors, fonts} from '../constants/theme';
 
-const MAX_FONT_SCALE = 1.6;
+export const MAX_FONT_SCALE = 1.6;
 
 const variants = {
   title: {
@@ -36,6 +36,15 @@ const variants = {
   inherit: {},
 };
 
+const CURRENCY_SPACE = /(GHS) (?=\d)/g;
+
+// formatMoney keeps an ordinary space, because a no-break space is outside the SMS alphabet.
+function preventAmountWrap(children) {
+  return typeof children === 'string'
+    ? children.replace(CURRENCY_SPACE, '$1\u00A0')
+    : children;
+}
+
 export function Text({
   variant = 'body',
   color,
@@ -43,6 +52,7 @@ export function Text({
   align,
   isTabular,
   style,
+  children,
   ...textProps
 }) {
   const {
@@ -64,7 +74,8 @@ export function Text({
         isTabular && {fontVariant: ['tabular-nums']},
         style,
       ]}
-      {...textProps}
-    />
+      {...textProps}>
+      {preventAmountWrap(children)}
+    </NativeText>
   );
 }

@@ -42,6 +42,7 @@ import ReceiptText from 'iconsax-react-nativejs/dist/esm/ReceiptText';
 import Refresh from 'iconsax-react-nativejs/dist/esm/Refresh';
 import Routing2 from 'iconsax-react-nativejs/dist/esm/Routing2';
 import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
+import SearchStatus from 'iconsax-react-nativejs/dist/esm/SearchStatus';
 import Setting2 from 'iconsax-react-nativejs/dist/esm/Setting2';
 import Share from 'iconsax-react-nativejs/dist/esm/Share';
 import Shop from 'iconsax-react-nativejs/dist/esm/Shop';
@@ -98,6 +99,7 @@ export const icons = {
   review: Flag,
   sale: ShoppingBag,
   search: SearchNormal1,
+  noResults: SearchStatus,
   settings: Setting2,
   share: Share,
   signOut: LogoutCurve,

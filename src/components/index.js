@@ -11,6 +11,7 @@ export {SegmentedControl} from './controls/SegmentedControl';
 export {AmountCard} from './display/AmountCard';
 export {Avatar} from './display/Avatar';
 export {Badge} from './display/Badge';
+export {DetailLine} from './display/DetailLine';
 export {IconTile} from './display/IconTile';
 export {ProgressBar} from './display/ProgressBar';
 export {ShortcutTiles} from './display/ShortcutTiles';

@@ -27,7 +27,7 @@ export function ChartCard({
           <Text variant="section" role="heading" style={tw`shrink`}>
             {title}
           </Text>
-          {figure}
+          <View>{figure}</View>
         </Row>
         <Text variant="secondary">{subtitle}</Text>
       </View>

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {commonStrings} from '../../constants/strings/common';
+import {tw} from '../../constants/theme';
 import {icons} from '../icons';
 import {OptionSheet} from '../sheets/OptionSheet';
 import {Chip} from './Chip';
@@ -16,7 +17,7 @@ export function DropdownChip({label, options, value, onChange, style}) {
         aria-label={commonStrings.withValue(label, selectedLabel)}
         trailingIcon={icons.down}
         onPress={() => setIsOpen(true)}
-        style={style}
+        style={[tw`-my-1`, style]}
       />
       <OptionSheet
         title={label}

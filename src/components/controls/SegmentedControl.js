@@ -27,7 +27,8 @@ export function SegmentedControl({options, value, onChange, style}) {
                 variant="label"
                 color={isSelected ? 'heading' : 'secondary'}
                 align="center"
-                numberOfLines={1}>
+                numberOfLines={1}
+                adjustsFontSizeToFit>
                 {option.label}
               </Text>
             </View>

@@ -1,3 +1,4 @@
+import {useWindowDimensions} from 'react-native';
 import {tw} from '../../constants/theme';
 import {Amount} from '../Amount';
 import {Card} from '../layout/Card';
@@ -5,17 +6,36 @@ import {Text} from '../Text';
 
 const ABBREVIATE_FROM_PESEWAS = 100_000_000;
 
-export function StatCard({label, pesewas, value, caption, onPress, style}) {
+const COMPACT_BELOW_WIDTH = 360;
+
+export function StatCard({
+  label,
+  pesewas,
+  value,
+  caption,
+  isExact,
+  onPress,
+  style,
+}) {
+  // A label on two lines would misalign the figures of neighbouring cards.
+  const isCompact = useWindowDimensions().width < COMPACT_BELOW_WIDTH;
+
   return (
-    <Card onPress={onPress} style={[tw`grow px-3 py-3.5 gap-0.5`, style]}>
-      <Text variant="secondary">{label}</Text>
+    <Card
+      onPress={onPress}
+      style={[
+        tw.style('grow py-3.5 gap-0.5', isCompact ? 'px-2.5' : 'px-3'),
+        style,
+      ]}>
+      <Text variant={isCompact ? 'caption' : 'secondary'}>{label}</Text>
       {pesewas === undefined ? (
         <Text variant="figure">{value}</Text>
       ) : (
         <Amount
           pesewas={pesewas}
+          style={tw`min-h-6`}
           size="stat"
-          isAbbreviated={pesewas >= ABBREVIATE_FROM_PESEWAS}
+          isAbbreviated={!isExact && pesewas >= ABBREVIATE_FROM_PESEWAS}
         />
       )}
       {Boolean(caption) && <Text variant="caption">{caption}</Text>}

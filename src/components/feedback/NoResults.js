@@ -7,8 +7,7 @@ export function NoResults({query, onClear, style}) {
 
   return (
     <EmptyState
-      icon={icons.search}
-      tone="neutral"
+      icon={icons.noResults}
       title={commonStrings.noResultsTitle}
       message={commonStrings.noResultsMessage(query)}
       actions={onClear && [{label, variant: 'secondary', onPress: onClear}]}

@@ -16,7 +16,8 @@ function ChoiceTile({label, icon, isSelected, onPress}) {
       aria-checked={isSelected}
       onPress={onPress}
       style={tw.style(
-        'grow basis-2/5 flex-row items-center gap-2 min-h-12 rounded-button bg-card',
+        'grow flex-row items-center gap-2 min-h-12 rounded-button bg-card',
+        icon && 'basis-2/5',
         isSelected
           ? 'border-2 border-primary px-2.5'
           : 'border border-field px-[11px]',
@@ -28,7 +29,11 @@ function ChoiceTile({label, icon, isSelected, onPress}) {
           variant={isSelected ? 'Bold' : 'Linear'}
         />
       )}
-      <Text variant="label" color={color} style={tw`flex-1 text-[14px]`}>
+      <Text
+        variant="label"
+        color={color}
+        align={icon ? 'left' : 'center'}
+        style={tw.style('text-[14px]', icon ? 'flex-1' : 'grow')}>
         {label}
       </Text>
     </ScalePressable>

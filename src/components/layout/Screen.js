@@ -43,7 +43,7 @@ export function Screen({
       {!onBack && Boolean(title) && (
         <TitleHeader title={title} eyebrow={eyebrow} right={headerRight} />
       )}
-      {banner && <View style={tw`px-4 pb-2 gap-2`}>{banner}</View>}
+      {banner && <View style={tw`px-4 pb-3 gap-3`}>{banner}</View>}
       {isScrollable ? (
         <ScrollView
           style={tw`flex-1`}

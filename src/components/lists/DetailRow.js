@@ -4,13 +4,12 @@ import {Row} from '../layout/Row';
 import {Text} from '../Text';
 import {TextOrNode} from './TextOrNode';
 
+/** A value that does not fit beside its label moves below it. */
 export function DetailRow({label, value, style}) {
   return (
-    <Row isSpread style={style}>
-      <Text variant="secondary" style={tw`max-w-1/2`}>
-        {label}
-      </Text>
-      <View style={tw`flex-1 items-end`}>
+    <Row gap={0} style={[tw`flex-wrap gap-x-3`, style]}>
+      <Text variant="secondary">{label}</Text>
+      <View style={tw`grow max-w-full items-end`}>
         <TextOrNode
           variant="rowTitle"
           align="right"

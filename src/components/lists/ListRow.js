@@ -7,6 +7,15 @@ import {TextOrNode} from './TextOrNode';
 
 const contentStyle = tw`flex-1 flex-row items-center gap-3 min-h-16 px-4 py-2.5`;
 
+function SplitLine({right, children}) {
+  return (
+    <View style={tw`flex-row items-start gap-2`}>
+      <View style={tw`flex-1 self-center`}>{children}</View>
+      {right}
+    </View>
+  );
+}
+
 export function ListRow({
   leading,
   title,
@@ -23,28 +32,39 @@ export function ListRow({
   accessibilityLabel,
   style,
 }) {
+  const valueNode = <TextOrNode variant="rowTitle" content={value} />;
+  // With a caption, each line has its own right column, so a wide value does not narrow the subtitle.
   const content = (
     <>
       {leading}
       <View style={tw`flex-1 gap-0.5`}>
-        <Text variant="rowTitle" numberOfLines={2}>
-          {title}
-        </Text>
-        <TextOrNode variant="secondary" numberOfLines={2} content={subtitle} />
+        <SplitLine right={Boolean(caption) && valueNode}>
+          <Text variant="rowTitle" numberOfLines={2}>
+            {title}
+          </Text>
+        </SplitLine>
+        {Boolean(subtitle || caption) && (
+          <SplitLine
+            right={
+              <TextOrNode
+                variant="caption"
+                color={captionColor}
+                content={caption}
+                style={tw`py-px`}
+              />
+            }>
+            <TextOrNode
+              variant="secondary"
+              numberOfLines={2}
+              content={subtitle}
+            />
+          </SplitLine>
+        )}
         {footer && (
           <View style={tw`flex-row flex-wrap gap-1 mt-0.5`}>{footer}</View>
         )}
       </View>
-      {Boolean(value || caption) && (
-        <View style={tw`items-end gap-0.5`}>
-          <TextOrNode variant="rowTitle" content={value} />
-          <TextOrNode
-            variant="caption"
-            color={captionColor}
-            content={caption}
-          />
-        </View>
-      )}
+      {!caption && valueNode}
       {hasChevron && <Icon icon={icons.chevron} size={18} color="secondary" />}
     </>
   );

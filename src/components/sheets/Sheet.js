@@ -10,7 +10,7 @@ export function Sheet({message, footer, children, ...frameProps}) {
         style={tw`grow-0`}
         contentContainerStyle={tw`px-4 pt-1 pb-4 gap-3`}
         keyboardShouldPersistTaps="handled">
-        {Boolean(message) && <Text>{message}</Text>}
+        {Boolean(message) && <Text style={tw`-mt-1`}>{message}</Text>}
         {children}
       </ScrollView>
       {footer && <View style={tw`px-4 pb-4 gap-2`}>{footer}</View>}
