@@ -29,7 +29,7 @@ export const adminHomeStrings = {
     worker: {title: 'Invite a worker', subtitle: 'They join with a code'},
     sale: {
       title: 'Import or record a sale',
-      subtitle: 'Bring in running agreements from Excel',
+      subtitle: 'From Excel or your paper book',
     },
   },
 };

@@ -3,7 +3,8 @@ import {formatCount} from './counts';
 export const importStrings = {
   title: 'Import',
   introTitle: 'Bring in your running agreements',
-  introMessage: 'From an Excel or CSV file of up to 10 MB and 10,000 rows.',
+  introMessage:
+    'From an Excel or CSV file of up to 10\u00A0MB and 10,000 rows.',
   steps: [
     {
       title: 'One row for each agreement',
@@ -15,7 +16,7 @@ export const importStrings = {
     },
     {
       title: 'You confirm the import',
-      subtitle: 'Customers and products come too',
+      subtitle: 'Customers and products too',
     },
   ],
   paperBook:

@@ -3,7 +3,7 @@ import {formatCount} from './counts';
 export const officeStrings = {
   agent: 'Agent',
   allAgents: 'All agents',
-  offlineFigures: moment => `You are offline. Last updated: ${moment}.`,
+  offlineFigures: moment => `Offline. Last updated: ${moment}.`,
   staleFigures: moment => `Could not update. Last updated: ${moment}.`,
   updatingFigures: moment => `Updating. Last updated: ${moment}.`,
   offlineTitle: 'You are offline',

@@ -61,6 +61,7 @@ export const receiptStrings = {
   balance: 'Balance',
   balanceUnknown:
     'The balance is left out, because some of this customer’s payments are not on this phone yet.',
+  paidInFull: 'Paid in full. Nothing more is owed.',
   nextDue: 'Next due',
   overdue: 'Still overdue',
   dueOn: (amount, date) => `${amount} on ${date}`,

@@ -5,7 +5,7 @@ export const reportStrings = {
   tabs: {arrears: 'Arrears', month: 'Month', exports: 'Export'},
   totalArrears: 'Total overdue',
   agreementCount: count => formatCount(count, 'agreement'),
-  atRisk: amount => `${amount} still to collect`,
+  atRisk: amount => `${amount} owed on them`,
   ageing: 'By days late',
   ageingHint: 'An agreement is counted by its oldest unpaid instalment.',
   bandShare: name => `${name}, share of the total overdue`,

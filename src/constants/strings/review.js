@@ -52,6 +52,7 @@ export const reviewStrings = {
     voidRequest: 'report of a mistake',
   },
   unknownCustomer: agentName => `From ${agentName}`,
+  reference: reference => `Ref. ${reference}`,
   openAgreement: 'Agreement',
   resolve: 'Resolve',
   subject: (amount, name) => `${amount} from ${name}`,

@@ -14,13 +14,13 @@ export const syncStrings = {
   noData: count =>
     withPendingCount('Connected, but no data is getting through.', count),
   serverError: count =>
-    withPendingCount('The office cannot be reached. Trying again.', count),
+    withPendingCount('Kakra cannot be reached. Trying again.', count),
   storageFull: 'This phone’s storage is full. Free some space to keep syncing.',
   syncing: count =>
     count > 0 ? `Syncing ${formatItemCount(count)}…` : 'Syncing…',
   firstSync: 'Downloading your firm’s records…',
   firstSyncHistory: 'Ready to use. Downloading older payments…',
-  firstSyncStopped: 'Your records have not downloaded yet',
+  firstSyncStopped: 'Your records are not here yet',
   tryNow: 'Try now',
   firstSyncProgress: 'Download progress',
   failed: count => `${formatItemCount(count)} could not be sent.`,

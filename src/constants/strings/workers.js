@@ -52,7 +52,7 @@ export const accessStrings = {
   },
   signOut: {
     action: 'Sign out a lost phone',
-    detail: 'Removes your firm’s data from it',
+    detail: 'Removes your firm’s data',
     title: 'Sign out their phones?',
     message: name =>
       `When a phone of ${name} next connects, it signs out and deletes your customers’ details and photos. ${name} can sign in again with their password.`,

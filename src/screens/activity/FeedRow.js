@@ -1,7 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {compareStructural} from 'mobx';
 import {memo} from 'react';
-import {Amount, Badge, icons, IconTile, ListRow} from '../../components';
+import {
+  Amount,
+  Badge,
+  DetailLine,
+  icons,
+  IconTile,
+  ListRow,
+} from '../../components';
 import {routes} from '../../constants/routes';
 import {activityStrings as strings} from '../../constants/strings/activity';
 import {interactionStrings} from '../../constants/strings/interactions';
@@ -54,12 +61,14 @@ function renderCaption(item) {
 export const FeedRow = memo(function FeedRow({item}) {
   const navigation = useNavigation();
   const {agreementId, customerId, amountPesewas, reviewKind, isVoided} = item;
+  const isInteraction = item.type === 'interaction';
 
   function openRecord() {
-    if (agreementId && item.type !== 'interaction') {
-      navigation.navigate(routes.Agreement, {agreementId});
+    if (agreementId && !isInteraction) {
+      const initialTab = item.type === 'payment' ? 'payments' : 'schedule';
+      navigation.navigate(routes.Agreement, {agreementId, initialTab});
     } else {
-      navigation.navigate(routes.Customer, {customerId});
+      navigation.navigate(routes.Customer, {customerId, initialTab: 'notes'});
     }
   }
 
@@ -67,7 +76,7 @@ export const FeedRow = memo(function FeedRow({item}) {
     <ListRow
       leading={<IconTile {...getTile(item)} />}
       title={item.customerName}
-      subtitle={`${describeEvent(item)} · ${item.agentName}`}
+      subtitle={<DetailLine parts={[describeEvent(item), item.agentName]} />}
       footer={
         reviewKind &&
         !isVoided && (
@@ -76,7 +85,11 @@ export const FeedRow = memo(function FeedRow({item}) {
       }
       value={
         amountPesewas !== undefined && (
-          <Amount pesewas={amountPesewas} isVoided={isVoided} />
+          <Amount
+            pesewas={amountPesewas}
+            color={isInteraction ? 'secondary' : 'heading'}
+            isVoided={isVoided}
+          />
         )
       }
       caption={renderCaption(item)}

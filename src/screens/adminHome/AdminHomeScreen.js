@@ -20,9 +20,10 @@ import {AgentFilter} from '../shared/AgentFilter';
 import {QueryPlaceholder, StaleNotice} from '../shared/QueryState';
 import {SyncBanner} from '../shared/SyncBanner';
 import {FigureCards, TodayCard} from './FigureCards';
-import {NewFirmGuide} from './NewFirmGuide';
+import {NoSalesState} from './NoSalesState';
 import {OfficeTiles} from './OfficeTiles';
 import {PeriodFilter} from './PeriodFilter';
+import {SetupChecklist} from './SetupChecklist';
 import {Trends} from './Trends';
 
 // The skeletons have the cards' heights, so that a new filter keeps the scroll position.
@@ -70,13 +71,13 @@ export const AdminHomeScreen = observer(function AdminHomeScreen({navigation}) {
           skeleton={<Skeleton height={137} radius={20} />}
         />
       )}
-      {!isNewFirm && <OfficeTiles analytics={analytics} />}
+      {isNewFirm ? <SetupChecklist /> : <OfficeTiles analytics={analytics} />}
       {analytics && <FigureCards {...figureProps} hasCaptions={!isNewFirm} />}
       {isLoading && statSkeletons}
       {isNewFirm ? (
-        <NewFirmGuide />
+        <NoSalesState />
       ) : (
-        <Row gap={2} style={tw`-my-1`}>
+        <Row gap={2}>
           <PeriodFilter period={period} today={today} onChange={setPeriod} />
           <AgentFilter value={agentId} onChange={setAgentId} />
         </Row>

@@ -108,7 +108,7 @@ test('keeps the figures and gives their time while offline', async () => {
   await act(async () => services.network.setOnline(false));
 
   expect(
-    screen.getByText('You are offline. Last updated: Today, 09:00.'),
+    screen.getByText('Offline. Last updated: Today, 09:00.'),
   ).toBeOnTheScreen();
   expect(screen.getByText('47 payments')).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {StatCard} from '../../components';
+import {Amount, Card, ListRow} from '../../components';
 import {routes} from '../../constants/routes';
 import {adminHomeStrings as strings} from '../../constants/strings/adminHome';
 import {CollectionsChart} from './CollectionsChart';
@@ -12,13 +12,18 @@ export function Trends({analytics, range, agentId, today}) {
 
   return (
     <>
-      <StatCard
-        label={title}
-        pesewas={analytics.collectedInPeriodPesewas}
-        onPress={() =>
-          navigation.navigate(routes.PaymentList, {...range, title, agentId})
-        }
-      />
+      <Card isList>
+        <ListRow
+          title={title}
+          subtitle={
+            <Amount pesewas={analytics.collectedInPeriodPesewas} size="stat" />
+          }
+          hasChevron
+          onPress={() =>
+            navigation.navigate(routes.PaymentList, {...range, title, agentId})
+          }
+        />
+      </Card>
       <CollectionsChart
         weeks={analytics.weeklyCollections}
         range={range}

@@ -34,6 +34,7 @@ function getScheduleListProps(agreement, today) {
     renderItem: instalment => (
       <InstalmentRow
         instalment={instalment}
+        today={today}
         isCancelled={Boolean(agreement.cancelledAt)}
       />
     ),
@@ -52,10 +53,11 @@ const AgreementView = observer(function AgreementView({
   agreement,
   customer,
   navigation,
+  initialTab = 'schedule',
 }) {
   const {clock, sync} = useStores();
   const history = useCustomerHistory(customer.id);
-  const [tab, setTab] = useState('schedule');
+  const [tab, setTab] = useState(initialTab);
   const getListProps = {
     schedule: () => getScheduleListProps(agreement, clock.today),
     payments: () => getPaymentListProps([agreement], history),
@@ -118,6 +120,7 @@ export const AgreementScreen = observer(function AgreementScreen({
       agreement={agreement}
       customer={customer}
       navigation={navigation}
+      initialTab={route.params.initialTab}
     />
   );
 });

@@ -81,3 +81,16 @@ test('offers a retry for an agreement that is not on the phone', async () => {
     await screen.findByRole('button', {name: 'Try again'}),
   ).toBeOnTheScreen();
 });
+
+test('marks the instalment that falls due today', async () => {
+  await renderScreen(routes.Agreement, {
+    prepare: async device => {
+      const {agreement} = await createTestSale(device, {
+        firstDueDate: device.root.clock.today,
+      });
+      return {agreementId: agreement.id};
+    },
+  });
+
+  expect(await screen.findByText('Due today')).toBeOnTheScreen();
+});

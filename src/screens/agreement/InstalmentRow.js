@@ -1,5 +1,6 @@
 import {Avatar, Badge, icons, ListRow} from '../../components';
 import {agreementStrings as strings} from '../../constants/strings/agreements';
+import {collectStrings} from '../../constants/strings/collect';
 import {formatDate} from '../../domain/dates';
 import {formatAmount} from '../../domain/money';
 
@@ -20,14 +21,18 @@ function describeAmount({status, amountPaidPesewas, amountDuePesewas}) {
     : strings.instalmentPartPaid(formatAmount(amountPaidPesewas), amountDue);
 }
 
-export function InstalmentRow({instalment, isCancelled}) {
-  const isDropped = isCancelled && instalment.status !== 'paid';
-  const badge = isDropped
-    ? {label: strings.statuses.cancelled, tone: 'neutral'}
-    : {
-        label: strings.instalmentStatuses[instalment.status],
-        ...STATUS_BADGES[instalment.status],
-      };
+function getBadge({status, dueDate}, isCancelled, today) {
+  if (isCancelled && status !== 'paid') {
+    return {label: strings.statuses.cancelled, tone: 'neutral'};
+  }
+  if (status === 'pending' && dueDate === today) {
+    return {label: collectStrings.dueToday, tone: 'info', icon: icons.clock};
+  }
+  return {label: strings.instalmentStatuses[status], ...STATUS_BADGES[status]};
+}
+
+export function InstalmentRow({instalment, isCancelled, today}) {
+  const badge = getBadge(instalment, isCancelled, today);
 
   return (
     <ListRow

@@ -1,8 +1,8 @@
 import {observer} from 'mobx-react-lite';
-import {View} from 'react-native';
-import {Amount, Avatar, Checkbox, ListRow, Text} from '../../components';
+import {Amount, Avatar, Checkbox, ListRow} from '../../components';
 import {agreementListStrings as strings} from '../../constants/strings/agreementList';
 import {useStores} from '../../hooks/useStores';
+import {AgentLabel} from '../shared/AgentLabel';
 
 /** isSelected is undefined outside selection mode. */
 export const AgreementListRow = observer(function AgreementListRow({
@@ -26,16 +26,8 @@ export const AgreementListRow = observer(function AgreementListRow({
         )
       }
       title={customerName}
-      subtitle={
-        <View>
-          <Text variant="secondary" numberOfLines={1}>
-            {agreement.productName}
-          </Text>
-          <Text variant="caption" numberOfLines={1}>
-            {users.getName(agreement.collectorId)}
-          </Text>
-        </View>
-      }
+      subtitle={agreement.productName}
+      footer={<AgentLabel name={users.getName(agreement.collectorId)} />}
       value={<Amount pesewas={balancePesewas} />}
       caption={daysLate > 0 ? strings.daysLate(daysLate) : strings.upToDate}
       captionColor={daysLate > 0 ? lateColor : undefined}

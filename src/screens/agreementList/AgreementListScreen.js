@@ -113,6 +113,7 @@ export const AgreementListScreen = observer(function AgreementListScreen({
       isScrollable={false}
       banner={
         <>
+          <SyncBanner />
           <Row gap={2}>
             <DropdownChip
               label={strings.filter}
@@ -125,7 +126,6 @@ export const AgreementListScreen = observer(function AgreementListScreen({
               onChange={value => navigation.setParams({collectorId: value})}
             />
           </Row>
-          <SyncBanner />
         </>
       }
       footer={

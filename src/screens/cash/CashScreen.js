@@ -7,6 +7,7 @@ import {
   Columns,
   EmptyState,
   icons,
+  ListSkeleton,
   Screen,
   StatCard,
 } from '../../components';
@@ -112,7 +113,12 @@ export const CashScreen = observer(function CashScreen({navigation, route}) {
             ) : (
               <QueryPlaceholder
                 query={query}
-                skeleton={<CardSkeleton height={220} />}
+                skeleton={
+                  <>
+                    <CardSkeleton height={132} />
+                    <ListSkeleton rowCount={4} />
+                  </>
+                }
               />
             )}
           </>

@@ -41,6 +41,7 @@ function getOutcomeBadge({outcome, promiseDate}) {
 export const CollectRow = memo(function CollectRow({
   customer,
   today,
+  showsGoods,
   onSelect,
   ...entry
 }) {
@@ -66,6 +67,7 @@ export const CollectRow = memo(function CollectRow({
           {entry.outcome && entry.date === today && (
             <Badge {...getOutcomeBadge(entry)} />
           )}
+          {showsGoods && <Badge label={entry.agreement.productName} />}
         </Row>
       </Pressable>
       <CallButton customer={customer} />

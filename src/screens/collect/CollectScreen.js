@@ -2,7 +2,6 @@ import {observer} from 'mobx-react-lite';
 import {useCallback, useState} from 'react';
 import {
   CardList,
-  CardSkeleton,
   ChipGroup,
   EmptyState,
   IconButton,
@@ -12,6 +11,7 @@ import {
   SearchField,
 } from '../../components';
 import {collectStrings as strings} from '../../constants/strings/collect';
+import {tw} from '../../constants/theme';
 import {filterCollectList} from '../../domain/collect';
 import {groupItems} from '../../domain/collections';
 import {formatLongDate} from '../../domain/dates';
@@ -37,10 +37,15 @@ function listFilterOptions(list) {
 }
 
 function findEntries(entries, query, customers) {
+  const entriesByCustomer = groupItems(
+    entries,
+    entry => entry.agreement.customerId,
+  );
   const entriesWithCustomers = entries
     .map(entry => ({
       ...entry,
       customer: customers.getById(entry.agreement.customerId),
+      showsGoods: entriesByCustomer.get(entry.agreement.customerId).length > 1,
     }))
     .filter(entry => entry.customer);
   return searchRecords(
@@ -77,7 +82,7 @@ export const CollectScreen = observer(function CollectScreen() {
 
   function renderEmptyState() {
     if (!sync.hasRecords) {
-      return <FirstSyncState rowCount={5} />;
+      return <FirstSyncState summaryHeight={110} rowCount={5} />;
     }
     if (query) {
       return <NoResults query={query} onClear={() => setQuery('')} />;
@@ -105,6 +110,7 @@ export const CollectScreen = observer(function CollectScreen() {
           icon={isSearching ? icons.close : icons.search}
           label={isSearching ? strings.closeSearch : strings.search}
           variant="tinted"
+          style={tw`-mr-1`}
           onPress={() => setQuery(isSearching ? null : '')}
         />
       }
@@ -133,14 +139,12 @@ export const CollectScreen = observer(function CollectScreen() {
             {list.customerCount > 0 && !isSearching && (
               <ProgressCard list={list} />
             )}
-            {sync.hasRecords ? (
+            {sync.hasRecords && (
               <ChipGroup
                 options={listFilterOptions(list)}
                 value={filter}
                 onChange={setFilter}
               />
-            ) : (
-              <CardSkeleton height={110} />
             )}
           </>
         }

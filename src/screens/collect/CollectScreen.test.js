@@ -69,3 +69,17 @@ test('looks ahead to the next 7 days', async () => {
   expect(screen.getByText('Wednesday, 17 February')).toBeOnTheScreen();
   expect(getRow('Kwame Asante')).toBeOnTheScreen();
 });
+
+test('names the goods only for a customer with several rows', async () => {
+  const {root} = await renderScreen(routes.Collect, {
+    prepare: async device => {
+      const {customer} = await createTestSale(device, SALES[0]);
+      await createTestSale(device, {...SALES[0], customerId: customer.id});
+      await createTestSale(device, SALES[1]);
+    },
+  });
+
+  const actual = await screen.findAllByText(root.products.active[0].name);
+
+  expect(actual).toHaveLength(2);
+});

@@ -18,7 +18,7 @@ export function CustomerPhoto({name, uri}) {
     );
   }
   return name.trim() ? (
-    <Avatar name={name} size={PHOTO_SIZE} tone="info" />
+    <Avatar name={name} size={PHOTO_SIZE} />
   ) : (
     <IconTile
       icon={icons.user}

@@ -1,17 +1,15 @@
 import {useCallback, useState} from 'react';
 import {
-  ChipGroup,
   EmptyState,
   IconButton,
   icons,
-  Row,
   Screen,
   SearchField,
-  Text,
 } from '../../components';
 import {routes} from '../../constants/routes';
 import {customerStrings as strings} from '../../constants/strings/customers';
 import {tw} from '../../constants/theme';
+import {FilterBar} from '../shared/FilterBar';
 import {createOptions} from '../shared/options';
 import {SyncBanner} from '../shared/SyncBanner';
 import {CustomerList} from './CustomerList';
@@ -43,6 +41,7 @@ export function CustomersScreen({navigation}) {
         <IconButton
           icon={icons.addUser}
           variant="tinted"
+          style={tw`-mr-1`}
           {...newCustomerAction}
         />
       }
@@ -55,17 +54,12 @@ export function CustomersScreen({navigation}) {
             label={strings.searchLabel}
             placeholder={strings.searchPlaceholder}
           />
-          <Row gap={0}>
-            <ChipGroup
-              options={FILTERS}
-              value={filter}
-              onChange={setFilter}
-              style={tw`mr-0 shrink-0`}
-            />
-            <Text variant="caption" align="right" style={tw`flex-1`}>
-              {strings.balanceHeading}
-            </Text>
-          </Row>
+          <FilterBar
+            options={FILTERS}
+            value={filter}
+            onChange={setFilter}
+            columnHeading={strings.balanceHeading}
+          />
         </>
       }>
       <CustomerList

@@ -1,6 +1,7 @@
 import {useWatch} from 'react-hook-form';
 import {Notice, Screen, showToast, TextField} from '../../components';
 import {firmStrings as strings} from '../../constants/strings/firm';
+import {formatPhone} from '../../domain/phone';
 import {firmSchema} from '../../domain/schemas/office';
 import {useAppForm} from '../../hooks/useAppForm';
 import {useStores} from '../../hooks/useStores';
@@ -20,7 +21,7 @@ export function FirmSettingsScreen({navigation}) {
     schema: firmSchema,
     defaultValues: {
       name,
-      phone,
+      phone: formatPhone(phone),
       address,
       noticeText,
       graceDays: String(graceDays),

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {Amount, IconTile, ListRow} from '../../components';
+import {Amount, DetailLine, IconTile, ListRow} from '../../components';
 import {routes} from '../../constants/routes';
 import {paymentStrings} from '../../constants/strings/payments';
 import {formatTime} from '../../domain/dates';
@@ -17,7 +17,14 @@ export const CollectionRow = observer(function CollectionRow({payment}) {
     <ListRow
       leading={<IconTile {...METHOD_TILES[method]} />}
       title={customerName}
-      subtitle={`${paymentStrings.methods[method]} · ${formatTime(payment.recordedAt)}`}
+      subtitle={
+        <DetailLine
+          parts={[
+            paymentStrings.methods[method],
+            formatTime(payment.recordedAt),
+          ]}
+        />
+      }
       value={<Amount pesewas={payment.amountPesewas} />}
       caption={payment.isPending && <PendingBadge />}
       onPress={() =>

@@ -1,22 +1,18 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {
-  Amount,
   AmountCard,
   Button,
-  Card,
   CardList,
-  CardSkeleton,
   Columns,
   EmptyState,
   icons,
   Notice,
   Screen,
   SegmentedControl,
-  Text,
+  StatCard,
 } from '../../components';
 import {myCashStrings as strings} from '../../constants/strings/myCash';
-import {tw} from '../../constants/theme';
 import {formatAmount} from '../../domain/money';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useStores} from '../../hooks/useStores';
@@ -31,15 +27,15 @@ const TABS = createOptions(strings.tabs);
 
 function TotalCard({label, paymentsPesewas, depositsPesewas}) {
   return (
-    <Card style={tw`grow gap-0.5 px-3`}>
-      <Text variant="secondary">{label}</Text>
-      <Amount pesewas={paymentsPesewas + depositsPesewas} size="stat" />
-      {depositsPesewas > 0 && (
-        <Text variant="caption">
-          {strings.withDeposits(formatAmount(depositsPesewas))}
-        </Text>
-      )}
-    </Card>
+    <StatCard
+      label={label}
+      pesewas={paymentsPesewas + depositsPesewas}
+      caption={
+        depositsPesewas > 0 &&
+        strings.withDeposits(formatAmount(depositsPesewas))
+      }
+      isExact
+    />
   );
 }
 
@@ -80,8 +76,7 @@ export const MyCashScreen = observer(function MyCashScreen({navigation}) {
     return (
       <Screen title={strings.title} onBack={navigation.goBack}>
         <SyncBanner />
-        <CardSkeleton height={132} />
-        <FirstSyncState rowCount={3} />
+        <FirstSyncState summaryHeight={132} rowCount={3} />
       </Screen>
     );
   }

@@ -1,6 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {Amount, Badge, icons, IconTile, ListRow} from '../../components';
+import {
+  Amount,
+  Badge,
+  DetailLine,
+  icons,
+  IconTile,
+  ListRow,
+} from '../../components';
 import {routes} from '../../constants/routes';
 import {paymentStrings as strings} from '../../constants/strings/payments';
 import {formatDate, formatTime} from '../../domain/dates';
@@ -30,7 +37,7 @@ function describePayment(payment, agentName) {
   ];
   return {
     leading: <IconTile {...METHOD_TILES[payment.method]} />,
-    subtitle: parts.filter(Boolean).join(' · '),
+    subtitle: <DetailLine parts={parts} />,
     caption: payment.isPending ? (
       <PendingBadge />
     ) : (

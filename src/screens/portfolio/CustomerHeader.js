@@ -8,7 +8,12 @@ import {useStores} from '../../hooks/useStores';
 import {CustomerPhoto} from '../customers/CustomerPhoto';
 import {CallButton} from '../shared/CallButton';
 
-const LONG_NAME_LENGTH = 20;
+function getNameVariant({length}) {
+  if (length <= 14) {
+    return 'title';
+  }
+  return length <= 20 ? 'figure' : 'section';
+}
 
 export const CustomerHeader = observer(function CustomerHeader({customer}) {
   const {photos} = useStores();
@@ -22,10 +27,7 @@ export const CustomerHeader = observer(function CustomerHeader({customer}) {
     <Row>
       <CustomerPhoto name={fullName} uri={photos.getUri(customer)} />
       <View style={tw`flex-1`}>
-        <Text
-          variant={fullName.length > LONG_NAME_LENGTH ? 'section' : 'title'}>
-          {fullName}
-        </Text>
+        <Text variant={getNameVariant(fullName)}>{fullName}</Text>
         <Text variant="secondary">{formatPhone(phone)}</Text>
         {Boolean(addressText) && (
           <Text variant="secondary" numberOfLines={2}>

@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {View} from 'react-native';
-import {Badge, icons, IconTile, Row, Text} from '../../components';
+import {Badge, DetailLine, icons, IconTile, Row, Text} from '../../components';
 import {interactionStrings as strings} from '../../constants/strings/interactions';
 import {tw} from '../../constants/theme';
 import {formatDateTime, formatShortDate} from '../../domain/dates';
@@ -46,9 +46,13 @@ export const InteractionRow = observer(function InteractionRow({interaction}) {
       <View style={tw`flex-1 gap-0.5`}>
         <Text variant="rowTitle">{getTitle(interaction, clock.today)}</Text>
         {Boolean(text) && <Text>{text}</Text>}
-        <Text variant="caption">
-          {`${formatDateTime(interaction.createdAt)} · ${users.getName(interaction.agentId)}`}
-        </Text>
+        <DetailLine
+          variant="caption"
+          parts={[
+            formatDateTime(interaction.createdAt),
+            users.getName(interaction.agentId),
+          ]}
+        />
         {(promiseStatus || isPending) && (
           <Row gap={1} style={tw`mt-0.5`}>
             {promiseStatus && (

@@ -48,10 +48,10 @@ export const PortfolioScreen = observer(function PortfolioScreen({
   navigation,
   route,
 }) {
-  const {customerId} = route.params;
+  const {customerId, initialTab = 'payments'} = route.params;
   const root = useStores();
   const history = useCustomerHistory(customerId);
-  const [tab, setTab] = useState('payments');
+  const [tab, setTab] = useState(initialTab);
   const customer = root.customers.getById(customerId);
 
   if (!customer) {

@@ -10,7 +10,7 @@ async function renderPortfolio() {
       customerId: (await createTestSale(device)).customer.id,
     }),
   });
-  await screen.findByText('Deposit · Cash · Kofi Mensah');
+  await screen.findByRole('button', {name: 'Deposit'});
   return app;
 }
 

@@ -23,7 +23,7 @@ export const ProductRow = memo(function ProductRow({product}) {
         markup ? strings.markup(formatPercent(markup)) : strings.noMarkup
       }
       footer={product.isPending && <PendingBadge />}
-      value={<Amount pesewas={product.cashPricePesewas} />}
+      caption={<Amount pesewas={product.cashPricePesewas} />}
       onPress={() =>
         navigation.navigate(routes.ProductForm, {productId: product.id})
       }

@@ -3,20 +3,17 @@ import {useState} from 'react';
 import {
   Button,
   CardList,
-  ChipGroup,
   EmptyState,
   icons,
   NoResults,
-  Row,
   Screen,
   SearchField,
-  Text,
 } from '../../components';
 import {routes} from '../../constants/routes';
 import {productStrings as strings} from '../../constants/strings/products';
-import {tw} from '../../constants/theme';
 import {searchByName} from '../../domain/search';
 import {useStores} from '../../hooks/useStores';
+import {FilterBar} from '../shared/FilterBar';
 import {FirstSyncState} from '../shared/FirstSyncState';
 import {createOptions} from '../shared/options';
 import {SyncBanner} from '../shared/SyncBanner';
@@ -60,15 +57,12 @@ export const ProductsScreen = observer(function ProductsScreen({navigation}) {
                 onChangeText={setQuery}
                 placeholder={strings.searchPlaceholder}
               />
-              <Row>
-                <ChipGroup
-                  options={filterOptions}
-                  value={filter}
-                  onChange={setFilter}
-                  style={tw`flex-1`}
-                />
-                <Text variant="secondary">{strings.priceColumn}</Text>
-              </Row>
+              <FilterBar
+                options={filterOptions}
+                value={filter}
+                onChange={setFilter}
+                columnHeading={strings.priceColumn}
+              />
             </>
           )}
         </>

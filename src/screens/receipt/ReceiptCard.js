@@ -6,6 +6,7 @@ import {
   Divider,
   IconButton,
   icons,
+  Notice,
   Row,
   showToast,
   Text,
@@ -80,6 +81,9 @@ function BalanceRows({summary, today}) {
         value={formatMoney(summary.balancePesewas)}
       />
       {summary.nextDue && <NextDueRow summary={summary} today={today} />}
+      {summary.status === 'completed' && (
+        <Notice tone="success" message={strings.paidInFull} />
+      )}
     </>
   );
 }

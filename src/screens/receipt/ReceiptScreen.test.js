@@ -142,3 +142,15 @@ test('offers no correction for a rejection that an edit cannot resolve', async (
   expect(await screen.findByRole('alert')).toHaveTextContent(/deactivated/);
   expect(screen.queryByRole('button', {name: 'Correct'})).toBeNull();
 });
+
+test('says when the payment settles the agreement', async () => {
+  await renderScreen(routes.Receipt, {
+    prepare: async device => {
+      const {customer, agreement} = await createTestSale(device);
+      const payment = await recordTestPayment(device, agreement, 120_000);
+      return {customerId: customer.id, paymentId: payment.id};
+    },
+  });
+
+  expect(await screen.findByText(/^Paid in full/)).toBeOnTheScreen();
+});

@@ -7,6 +7,7 @@ import {
   Button,
   Card,
   Columns,
+  DetailLine,
   Row,
   Text,
 } from '../../components';
@@ -47,7 +48,7 @@ export const ReviewCard = observer(function ReviewCard({
   const details = [
     review.productName,
     paymentStrings.methods[review.method],
-    review.reference ?? review.receiptNo,
+    review.reference ? strings.reference(review.reference) : review.receiptNo,
   ];
 
   return (
@@ -75,7 +76,7 @@ export const ReviewCard = observer(function ReviewCard({
             />
           )}
         </Row>
-        <Text variant="secondary">{details.filter(Boolean).join(' · ')}</Text>
+        <DetailLine parts={details} />
       </View>
       <Text style={tw`text-[14px] leading-5`}>{explainReview(review)}</Text>
       {resolution && <Decision review={review} today={today} />}

@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react-lite';
-import {Avatar, Card, ListRow} from '../../components';
+import {Avatar, Card, DetailLine, ListRow} from '../../components';
 import {officeStrings} from '../../constants/strings/office';
 import {useStores} from '../../hooks/useStores';
 
@@ -11,7 +11,9 @@ export const ProfileCard = observer(function ProfileCard({onPress}) {
       <ListRow
         leading={<Avatar name={user.name} size={48} tone="info" />}
         title={user.name}
-        subtitle={`${officeStrings.roles[user.role]} · ${firm.name}`}
+        subtitle={
+          <DetailLine parts={[officeStrings.roles[user.role], firm.name]} />
+        }
         hasChevron
         onPress={onPress}
       />

@@ -13,7 +13,7 @@ test('lists the records when a failed first sync is retried', async () => {
       await root.session.signIn({login: ADMIN_EMAIL, password: TEST_PASSWORD});
     },
   });
-  await screen.findByText('Your records have not downloaded yet');
+  await screen.findByText('Your records are not here yet');
   api.setFault(null);
 
   await pressButton('Try again');

@@ -21,7 +21,7 @@ test('counts the waiting items while offline', async () => {
 
 test.each([
   ['timeout', 'Connected, but no data is getting through.'],
-  [500, 'The office cannot be reached. Trying again.'],
+  [500, 'Kakra cannot be reached. Trying again.'],
 ])('explains the fault %p', async (fault, expected) => {
   const {api, root} = await renderScreen(routes.Tasks);
   api.setFault(fault);

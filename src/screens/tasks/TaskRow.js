@@ -1,30 +1,20 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {View} from 'react-native';
-import {Icon, icons, IconTile, ListRow, Row, Text} from '../../components';
+import {IconTile, ListRow, Text} from '../../components';
 import {routes} from '../../constants/routes';
 import {taskStrings as strings} from '../../constants/strings/tasks';
 import {tw} from '../../constants/theme';
 import {useStores} from '../../hooks/useStores';
 import {PendingBadge} from '../shared/PendingBadge';
+import {AgentLabel} from '../shared/AgentLabel';
 import {TaskBadge} from './TaskBadge';
 import {taskTypes} from './taskTypes';
 
 function TaskRowFooter({task, assigneeName}) {
   return (
     <View style={tw`flex-1 items-start gap-1`}>
-      {Boolean(assigneeName) && (
-        <Row gap={1} style={tw`max-w-full`}>
-          <Icon icon={icons.user} size={13} color="secondary" variant="Bold" />
-          <Text
-            variant="caption"
-            weight="semibold"
-            numberOfLines={1}
-            style={tw`shrink`}>
-            {assigneeName}
-          </Text>
-        </Row>
-      )}
+      {Boolean(assigneeName) && <AgentLabel name={assigneeName} />}
       {Boolean(task.doneNote) && (
         <Text variant="secondary" color="body" numberOfLines={2}>
           {strings.quoteNote(task.doneNote)}
@@ -49,7 +39,7 @@ export const TaskRow = observer(function TaskRow({task, showsAssignee}) {
       footer={
         hasFooter && <TaskRowFooter task={task} assigneeName={assigneeName} />
       }
-      value={<TaskBadge task={task} today={clock.today} />}
+      caption={<TaskBadge task={task} today={clock.today} />}
       onPress={() => navigation.navigate(routes.TaskDetail, {taskId: task.id})}
     />
   );

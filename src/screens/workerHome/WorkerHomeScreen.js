@@ -3,7 +3,6 @@ import {
   AmountCard,
   Avatar,
   Card,
-  CardSkeleton,
   icons,
   IconTile,
   ListRow,
@@ -119,42 +118,38 @@ export const WorkerHomeScreen = observer(function WorkerHomeScreen({
       }>
       <SyncBanner />
       {sync.hasRecords ? (
-        <AmountCard
-          label={strings.collectedToday}
-          pesewas={collectedPesewas}
-          tags={[
-            sync.hasHistory
-              ? strings.paymentCount(paymentCount)
-              : strings.stillCounting,
-            strings.cashInHand(formatAmount(cash.heldPesewas)),
-          ]}
-          onPress={() => navigation.navigate(routes.MyCash)}
-        />
-      ) : (
-        <CardSkeleton height={132} />
-      )}
-      <ShortcutTiles
-        items={SHORTCUTS.map(({routeName, ...tile}) => ({
-          ...tile,
-          onPress: () => navigation.navigate(routeName),
-        }))}
-      />
-      <SectionHeader
-        title={strings.tasks}
-        actionLabel={
-          taskCount > MAX_TASK_COUNT
-            ? strings.seeAllCount(taskCount)
-            : strings.seeAll
-        }
-        onAction={() => navigation.navigate(routes.Tasks)}
-      />
-      {sync.hasRecords ? (
         <>
+          <AmountCard
+            label={strings.collectedToday}
+            pesewas={collectedPesewas}
+            tags={[
+              sync.hasHistory
+                ? strings.paymentCount(paymentCount)
+                : strings.stillCounting,
+              strings.cashInHand(formatAmount(cash.heldPesewas)),
+            ]}
+            onPress={() => navigation.navigate(routes.MyCash)}
+          />
+          <ShortcutTiles
+            items={SHORTCUTS.map(({routeName, ...tile}) => ({
+              ...tile,
+              onPress: () => navigation.navigate(routeName),
+            }))}
+          />
+          <SectionHeader
+            title={strings.tasks}
+            actionLabel={
+              taskCount > MAX_TASK_COUNT
+                ? strings.seeAllCount(taskCount)
+                : strings.seeAll
+            }
+            onAction={() => navigation.navigate(routes.Tasks)}
+          />
           <TaskCard />
           <VisitsCard onPress={() => navigation.navigate(routes.Collect)} />
         </>
       ) : (
-        <FirstSyncState rowCount={3} />
+        <FirstSyncState summaryHeight={132} rowCount={3} />
       )}
     </Screen>
   );

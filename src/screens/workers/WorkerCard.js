@@ -44,7 +44,12 @@ export const WorkerCard = memo(function WorkerCard({worker, bestPesewas, now}) {
           value={salesThisMonthCount}
           label={strings.sales(salesThisMonthCount)}
         />
-        <Figure value={formatRate(worker.onTimeRate)} label={strings.onTime} />
+        {worker.onTimeRate !== null && (
+          <Figure
+            value={formatRate(worker.onTimeRate)}
+            label={strings.onTime}
+          />
+        )}
         <Figure
           value={openTaskCount}
           label={strings.openTasks(openTaskCount)}

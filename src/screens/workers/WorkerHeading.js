@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {Avatar, Badge, Row, Text} from '../../components';
+import {Avatar, Badge, DetailLine, Row, Text} from '../../components';
 import {officeStrings} from '../../constants/strings/office';
 import {workerStrings as strings} from '../../constants/strings/workers';
 import {tw} from '../../constants/theme';
@@ -13,10 +13,7 @@ function describePresence(worker, now) {
       formatShortDate(date, getBusinessDate(now)),
     );
   }
-  const lastSync = describeLastSync(worker, now);
-  return worker.role === 'admin'
-    ? `${officeStrings.roles.admin} · ${lastSync}`
-    : lastSync;
+  return describeLastSync(worker, now);
 }
 
 export function WorkerHeading({worker, now}) {
@@ -29,7 +26,12 @@ export function WorkerHeading({worker, now}) {
         <Text variant="rowTitle" numberOfLines={2}>
           {worker.name}
         </Text>
-        <Text variant="secondary">{describePresence(worker, now)}</Text>
+        <DetailLine
+          parts={[
+            worker.role === 'admin' && officeStrings.roles.admin,
+            describePresence(worker, now),
+          ]}
+        />
       </View>
       <Badge
         label={officeStrings.userStatuses[worker.status]}

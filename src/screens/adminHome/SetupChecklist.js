@@ -3,7 +3,6 @@ import {observer} from 'mobx-react-lite';
 import {
   Badge,
   Card,
-  EmptyState,
   icons,
   IconTile,
   ListRow,
@@ -16,7 +15,7 @@ import {useStores} from '../../hooks/useStores';
 
 const {checklist} = strings;
 
-export const NewFirmGuide = observer(function NewFirmGuide() {
+export const SetupChecklist = observer(function SetupChecklist() {
   const navigation = useNavigation();
   const {office, products, users} = useStores();
   const invites = useQuery(office.workforce.getInvitesQuery());
@@ -39,20 +38,6 @@ export const NewFirmGuide = observer(function NewFirmGuide() {
 
   return (
     <>
-      <EmptyState
-        icon={icons.chart}
-        title={strings.emptyTitle}
-        actions={[
-          {
-            label: strings.inviteWorkers,
-            onPress: () => navigation.navigate(routes.Invite),
-          },
-          {
-            label: strings.recordSale,
-            onPress: () => navigation.navigate(routes.NewSale),
-          },
-        ]}
-      />
       <SectionHeader
         title={checklist.title}
         detail={checklist.progress(doneCount, steps.length)}
@@ -69,7 +54,7 @@ export const NewFirmGuide = observer(function NewFirmGuide() {
                 tone={isDone ? 'success' : 'info'}
               />
             }
-            caption={isDone && <Badge label={checklist.done} tone="success" />}
+            value={isDone && <Badge label={checklist.done} tone="success" />}
             hasChevron={!isDone}
             onPress={() => navigation.navigate(route)}
           />
