@@ -107,6 +107,14 @@ export class Gallery {
     }
   }
 
+  /** Shows one screen, with a suitable record when it needs one. */
+  async openScreen(name) {
+    const params = SIGNED_OUT_SCREENS.includes(name)
+      ? undefined
+      : getScreenParams(await this.findRecordIds())[name];
+    await this.#showScreen(name, params);
+  }
+
   /** Shows each screen once, so that the app has figures to keep offline. */
   async loadScreens() {
     const screens = this.visitScreens();

@@ -2,6 +2,7 @@
 import demoLogins from '../../dev/demoLogins.json';
 import {test} from '../support';
 import {createExtremeFirm, NARROW_SCREEN} from './extremeFirm';
+import {FLOWS} from './flows';
 import {Gallery} from './Gallery';
 
 const MAX_PAGE_COUNT = 3;
@@ -9,7 +10,8 @@ const DATA_ROUTES = /\/api\/(?!auth\/)/;
 
 /** Runs in the page. Returns false when nothing can scroll further. */
 function scrollDown() {
-  const scroller = [...document.querySelectorAll('div')].find(
+  const container = document.querySelector('[role=dialog]') ?? document;
+  const scroller = [...container.querySelectorAll('div')].find(
     element =>
       getComputedStyle(element).overflowY === 'auto' &&
       element.scrollHeight - element.scrollTop - element.clientHeight > 24,
@@ -38,6 +40,30 @@ async function captureScreens(gallery, prefix, pageCount) {
   for await (const name of gallery.visitScreens()) {
     await captureScreen(gallery, `${prefix}-${name}`, pageCount);
   }
+}
+
+async function captureFlows(gallery, group) {
+  for (const [name, screenName, runStep] of FLOWS[group]) {
+    await gallery.openScreen(screenName);
+    await runStep(gallery.device);
+    await gallery.waitUntilSettled();
+    await captureScreen(gallery, `flows/${group}-${name}`, MAX_PAGE_COUNT);
+  }
+}
+
+async function rejectOutboxItems(route) {
+  const results = route
+    .request()
+    .postDataJSON()
+    .items.map(({id, entity}) => ({
+      id,
+      status: 'rejected',
+      error: {
+        code: 'validation_failed',
+        field: entity === 'payment' ? 'amountPesewas' : 'addressText',
+      },
+    }));
+  await route.fulfill({json: {results, changes: {}}});
 }
 
 async function openSyncedGallery(device, account) {
@@ -78,7 +104,52 @@ for (const [state, contextOptions] of [['filled'], ['narrow', NARROW_SCREEN]]) {
   });
 }
 
+test('flows: signed out', async ({openDevice}) => {
+  const gallery = await Gallery.open(await openDevice());
+  await gallery.page.evaluate(() =>
+    window.gallery.root.session.markIntroSeen(),
+  );
+  await captureFlows(gallery, 'signedOut');
+});
+
+test('flows: refused items', async ({openDevice}) => {
+  const gallery = await openSyncedGallery(
+    await openDevice(),
+    demoLogins.worker,
+  );
+  await gallery.page.route('**/outbox', rejectOutboxItems);
+  await recordUnsyncedChanges(gallery);
+  await gallery.page.waitForFunction(
+    () => window.gallery.root.outbox.pendingCount === 0,
+  );
+  for (const name of ['WorkerHome', 'Settings']) {
+    await gallery.openScreen(name);
+    await captureScreen(gallery, `flows/refused-${name}`, MAX_PAGE_COUNT);
+  }
+});
+
+test('flows: own firm', async ({admin, sale, openDevice}) => {
+  await admin.createPayment(sale);
+  const gallery = await openSyncedGallery(await openDevice(), admin);
+  await captureFlows(gallery, 'ownFirm');
+});
+
+test('flows: crash', async ({openDevice}) => {
+  const gallery = await openSyncedGallery(
+    await openDevice(),
+    demoLogins.worker,
+  );
+  // Rendering the screen without its required params throws.
+  await gallery.page.evaluate(() => window.gallery.showScreen('Agreement'));
+  await captureScreen(gallery, 'flows/recovery');
+});
+
 for (const [role, login] of Object.entries(demoLogins)) {
+  test(`flows: ${role}`, async ({openDevice}) => {
+    const gallery = await openSyncedGallery(await openDevice(), login);
+    await captureFlows(gallery, role);
+  });
+
   test(`filled and no results: ${role}`, async ({openDevice}) => {
     const gallery = await openSyncedGallery(await openDevice(), login);
     for await (const name of gallery.visitScreens()) {
