@@ -1,5 +1,6 @@
 import {observable, runInAction} from 'mobx';
 import {groupItems, mergeRecords} from '../../domain/collections';
+import {containsRecords, findEqualRecord} from './equalRecords';
 import {formatBucketKey, HISTORY_COLLECTIONS} from './layout';
 
 /** The payments and interactions of the customers that a screen has asked for. */
@@ -32,7 +33,7 @@ export class HistoryCache {
 
   /**
    * Computes the buckets that changes would alter, and leaves the cache as it is.
-   * @returns {Promise<{key: string, cacheKey: string, records: object[]}[]>}
+   * @returns {Promise<{key: string, cacheKey: string, records: object[], isStored: boolean}[]>}
    */
   async mergeChanges(changes) {
     const buckets = HISTORY_COLLECTIONS.flatMap(name =>
@@ -44,16 +45,27 @@ export class HistoryCache {
       ),
     );
     const values = await this.#store.readValues(buckets.map(({key}) => key));
-    return buckets.map(bucket => ({
-      ...bucket,
-      records: mergeRecords(values[bucket.key] ?? [], bucket.records),
-    }));
+    return buckets.map(bucket => {
+      const storedRecords = values[bucket.key] ?? [];
+      return {
+        ...bucket,
+        records: mergeRecords(storedRecords, bucket.records),
+        isStored: containsRecords(storedRecords, bucket.records),
+      };
+    });
   }
 
+  /** An unchanged record keeps its identity, so its row does not render again. */
   updateLoadedBuckets(buckets) {
     for (const {cacheKey, records} of buckets) {
-      if (this.#buckets.has(cacheKey)) {
-        this.#buckets.set(cacheKey, records);
+      const loadedRecords = this.#buckets.get(cacheKey);
+      if (loadedRecords) {
+        this.#buckets.set(
+          cacheKey,
+          records.map(
+            record => findEqualRecord(loadedRecords, record) ?? record,
+          ),
+        );
       }
     }
   }

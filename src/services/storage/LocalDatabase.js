@@ -139,14 +139,15 @@ export class LocalDatabase {
         values[this.#getKey(collection, bucketId)] = records;
       }
     }
+    const unstoredHistory = historyBuckets.filter(({isStored}) => !isStored);
     // History that exceeds one call is written first. No balance is computed
     // from it, and the repeat of a failed commit writes it again.
-    const overflow = historyBuckets.slice(MAX_HISTORY_KEYS_PER_COMMIT);
+    const overflow = unstoredHistory.slice(MAX_HISTORY_KEYS_PER_COMMIT);
     for (const chunk of splitIntoChunks(overflow, MAX_KEYS_PER_CALL)) {
       await this.store.writeValues(toValues(chunk));
     }
     await this.store.writeValues({
-      ...toValues(historyBuckets.slice(0, MAX_HISTORY_KEYS_PER_COMMIT)),
+      ...toValues(unstoredHistory.slice(0, MAX_HISTORY_KEYS_PER_COMMIT)),
       ...values,
     });
 

@@ -55,11 +55,42 @@ test('rewrites only the bucket of a changed record', async () => {
   setMany.mockClear();
   const [customer] = changes.customers;
 
-  await database.commit(() => ({changes: {customers: [{...customer}]}}));
+  await database.commit(() => ({
+    changes: {customers: [{...customer, fullName: 'Ama'}]},
+  }));
 
   expect(listWrittenKeys()).toEqual([
     [`records/0/customers/${customer.id.slice(0, 2)}`],
   ]);
+});
+
+test('writes no bucket for records that it already holds', async () => {
+  const changes = createChanges(3);
+  await database.commit(() => ({changes}));
+  setMany.mockClear();
+
+  await database.commit(() => ({
+    changes: JSON.parse(JSON.stringify(changes)),
+    progress: {cursor: 'b'},
+  }));
+
+  expect(listWrittenKeys()).toEqual([['progress']]);
+});
+
+test('keeps the identity of loaded history when a payment is added', async () => {
+  const changes = createChanges(1);
+  const [{id: customerId}] = changes.customers;
+  await database.commit(() => ({changes}));
+  await database.history.loadCustomers([customerId]);
+  const [expected] = database.history.getRecords('payments', customerId);
+
+  await database.commit(() => ({
+    changes: {payments: [{id: randomUUID(), customerId}]},
+  }));
+
+  const actual = database.history.getRecords('payments', customerId);
+  expect(actual).toHaveLength(2);
+  expect(actual[0]).toBe(expected);
 });
 
 test('removes a task that was reassigned away', async () => {

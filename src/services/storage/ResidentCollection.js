@@ -1,5 +1,6 @@
 import {createAtom} from 'mobx';
 import {groupItems, mergeRecords} from '../../domain/collections';
+import {containsRecords} from './equalRecords';
 
 /**
  * The server's records of one kind, in memory and in the buckets in which they
@@ -70,10 +71,12 @@ export class ResidentCollection {
     );
     for (const [bucketId, newRecords] of groups) {
       const records = buckets.get(bucketId) ?? this.#getBucket(bucketId);
-      buckets.set(
-        bucketId,
-        mergeRecords(records.filter(isIncluded), newRecords),
-      );
+      if (!containsRecords(records, newRecords)) {
+        buckets.set(
+          bucketId,
+          mergeRecords(records.filter(isIncluded), newRecords),
+        );
+      }
     }
     return buckets;
   }
