@@ -22,7 +22,7 @@ test('a voided payment restores the balance and stays in the history', async ({
 
   await expect(office.getText('GHS 1,200.00')).toBeVisible();
   await expect(
-    office.getButton(/Wrong amount typed.*300\.00.*voided/),
+    office.getButton(/300\.00.*Wrong amount typed.*voided/),
   ).toBeVisible();
   const actual = await admin.sendRequest('GET', `/agreements/${sale.id}`);
   expect(actual.balancePesewas).toBe(120_000);

@@ -18,7 +18,7 @@ test('the agent filter limits the cards and the list behind them', async ({
   await expect(office.getButton('Collected today')).toContainText('GHS 300.00');
   await office.getButton('Collected today').click();
   await expect(office.getButton('Akosua Boateng')).toHaveText(
-    /Kofi Mensah.*300\.00/,
+    /300\.00.*Kofi Mensah/,
   );
 });
 
