@@ -220,6 +220,22 @@ describe('pull', () => {
     expect(getBalance(worker)).toBe(90_000);
   });
 
+  test('skips no page when the write of an earlier one fails', async () => {
+    await recordAdminPayment(30_000);
+    await recordAdminPayment(10_000);
+    api.pageSize = 1;
+    jest
+      .spyOn(getUserStorage(worker), 'setMany')
+      .mockRejectedValueOnce(new Error('disk is full'));
+
+    await syncDevice(worker);
+    await syncDevice(worker);
+
+    await worker.root.history.load(agreement.customerId);
+    const actual = worker.root.payments.listByCustomer(agreement.customerId);
+    expect(actual).toHaveLength(2);
+  });
+
   test('resumes a first sync after a restart', async () => {
     const device = await firm.createDevice();
     api.pageSize = 2;

@@ -50,7 +50,7 @@ export class Synchronizer {
     let hasMore = true;
     while (hasMore) {
       await this.#pusher.pushItems();
-      hasMore = await this.#pullPage();
+      hasMore = await this.#pullPages();
       if (!hasMore && this.#database.state.hasStaleRecords) {
         await requeueLostRecords(this.#database, this.#services);
       }
@@ -64,30 +64,46 @@ export class Synchronizer {
   }
 
   /** @returns {Promise<boolean>} True when another page is needed. */
-  async #pullPage() {
+  async #pullPages() {
     const {progress, outbox} = this.#database.state;
     const hasItemsToRetry = outbox.some(
       item =>
         hasFailedInOutage(item) ||
         (this.#hasLastPullFailed && item.status === 'failed'),
     );
-    this.#hasLastPullFailed = true;
-    const page = await getSyncPage(this.#client, progress.cursor);
-    this.#hasLastPullFailed = false;
+    let page = await this.#fetchPage(progress.cursor);
 
     // The server answers again, so failed items are pushed before a page is stored.
     if (hasItemsToRetry) {
       await this.requeueFailedItems();
       return true;
     }
-    if (page.isReset) {
-      await this.#database.startGeneration();
+    while (page.hasMore && this.#database.state.outbox.length === 0) {
+      page = await this.#storePageAndFetchNext(page);
     }
     await this.#storePage(page);
     return page.hasMore;
   }
 
-  async #storePage({cursor, hasMore, firstSync, changes, serverTime}) {
+  /** Settles only when both have ended, so that neither runs on into the next round. */
+  async #storePageAndFetchNext(page) {
+    const operations = [this.#fetchPage(page.cursor), this.#storePage(page)];
+    await Promise.allSettled(operations);
+    const [nextPage] = await Promise.all(operations);
+    return nextPage;
+  }
+
+  async #fetchPage(cursor) {
+    this.#hasLastPullFailed = true;
+    const page = await getSyncPage(this.#client, cursor);
+    this.#hasLastPullFailed = false;
+    return page;
+  }
+
+  async #storePage({cursor, hasMore, isReset, firstSync, changes, serverTime}) {
+    if (isReset) {
+      await this.#database.startGeneration();
+    }
     await this.#database.commit(state => ({
       ...buildChangesUpdate(state, changes),
       serverDate: serverTime && getBusinessDate(serverTime),
