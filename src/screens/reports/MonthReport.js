@@ -27,16 +27,24 @@ function Summary({summary}) {
   );
 }
 
+/** Only the server's current month is kept for offline use, and a phone's clock can be in another. */
+function selectQuery(office, monthStart, today) {
+  const month = monthStart.slice(0, 7);
+  const current = office.getMonthSummaryQuery();
+  const isServerInOtherMonth =
+    current.data !== null && !current.isStale && current.data.month !== month;
+  return monthStart === getMonthStart(today) && !isServerInOtherMonth
+    ? current
+    : office.getMonthSummaryQuery(month);
+}
+
 export const MonthReport = observer(function MonthReport({
   monthStart,
   onChangeMonth,
 }) {
   const {office, clock} = useStores();
-  const isCurrentMonth = monthStart === getMonthStart(clock.today);
   const month = monthStart.slice(0, 7);
-  const query = useQuery(
-    office.getMonthSummaryQuery(isCurrentMonth ? undefined : month),
-  );
+  const query = useQuery(selectQuery(office, monthStart, clock.today));
 
   // The copy kept for offline use may be last month's.
   return (
