@@ -1,11 +1,5 @@
 import {useWatch} from 'react-hook-form';
-import {
-  ConfirmSheet,
-  Notice,
-  SelectField,
-  showToast,
-  TextField,
-} from '../../components';
+import {Notice, SelectField, showToast, TextField} from '../../components';
 import {cancelStrings as strings} from '../../constants/strings/agreements';
 import {hasProtectedGoods, isExistingAgreement} from '../../domain/agreements';
 import {getBalance} from '../../domain/ledger';
@@ -13,6 +7,7 @@ import {formatMoney} from '../../domain/money';
 import {cancellationSchema} from '../../domain/schemas/correction';
 import {useAppForm} from '../../hooks/useAppForm';
 import {useStores} from '../../hooks/useStores';
+import {FormSheet} from '../shared/FormSheet';
 import {createOptions} from '../shared/options';
 
 const OUTCOME_OPTIONS = createOptions(strings.outcomes);
@@ -37,7 +32,8 @@ export function CancelSheet({agreement, customer, isOpen, onClose}) {
     !isExistingAgreement(agreement);
 
   return (
-    <ConfirmSheet
+    <FormSheet
+      form={form}
       isOpen={isOpen}
       onClose={onClose}
       title={strings.title}
@@ -48,10 +44,7 @@ export function CancelSheet({agreement, customer, isOpen, onClose}) {
       )}
       confirmLabel={strings.confirm}
       cancelLabel={strings.keep}
-      isDestructive
-      isLoading={form.isSaving}
-      errorMessage={form.errorMessage}
-      onConfirm={form.submit}>
+      isDestructive>
       <SelectField
         form={form}
         name="outcome"
@@ -78,6 +71,6 @@ export function CancelSheet({agreement, customer, isOpen, onClose}) {
         </>
       )}
       <TextField form={form} name="reason" label={strings.reason} />
-    </ConfirmSheet>
+    </FormSheet>
   );
 }

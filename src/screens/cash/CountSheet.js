@@ -1,16 +1,11 @@
 import {useWatch} from 'react-hook-form';
-import {
-  AmountField,
-  ConfirmSheet,
-  Notice,
-  showToast,
-  Text,
-} from '../../components';
+import {AmountField, Notice, showToast, Text} from '../../components';
 import {cashStrings as strings} from '../../constants/strings/cash';
 import {formatMoney, parseAmount} from '../../domain/money';
 import {cashCountSchema} from '../../domain/schemas/office';
 import {useAppForm} from '../../hooks/useAppForm';
 import {useStores} from '../../hooks/useStores';
+import {FormSheet} from '../shared/FormSheet';
 
 function DifferenceNotice({differencePesewas, agentName}) {
   if (differencePesewas === 0) {
@@ -42,7 +37,8 @@ export function CountSheet({handover, onClose}) {
   );
 
   return (
-    <ConfirmSheet
+    <FormSheet
+      form={form}
       isOpen
       title={strings.confirmTitle}
       message={strings.confirmMessage(
@@ -50,9 +46,6 @@ export function CountSheet({handover, onClose}) {
         formatMoney(handover.declaredPesewas),
       )}
       confirmLabel={strings.confirm}
-      isLoading={form.isSaving}
-      errorMessage={form.errorMessage}
-      onConfirm={form.submit}
       onClose={onClose}>
       {Boolean(handover.note) && (
         <Text variant="secondary">{strings.note(handover.note)}</Text>
@@ -69,6 +62,6 @@ export function CountSheet({handover, onClose}) {
           agentName={agentName}
         />
       )}
-    </ConfirmSheet>
+    </FormSheet>
   );
 }

@@ -1,17 +1,12 @@
 import {useWatch} from 'react-hook-form';
-import {
-  AmountField,
-  ConfirmSheet,
-  Notice,
-  showToast,
-  TextField,
-} from '../../components';
+import {AmountField, Notice, showToast, TextField} from '../../components';
 import {myCashStrings as strings} from '../../constants/strings/myCash';
 import {formatAmount, formatMoney, parseAmount} from '../../domain/money';
 import {handoverSchema} from '../../domain/schemas/handover';
 import {useAppForm} from '../../hooks/useAppForm';
 import {useRecordId} from '../../hooks/useRecordId';
 import {useStores} from '../../hooks/useStores';
+import {FormSheet} from '../shared/FormSheet';
 
 /** Mounted while open, so that each handover gets its own id and starting amount. */
 export function HandoverSheet({undeclaredPesewas, onClose}) {
@@ -33,15 +28,13 @@ export function HandoverSheet({undeclaredPesewas, onClose}) {
   const amountText = useWatch({control: form.control, name: 'declaredPesewas'});
 
   return (
-    <ConfirmSheet
+    <FormSheet
+      form={form}
       isOpen
       onClose={onClose}
       title={strings.handOver}
       message={strings.handOverMessage}
-      confirmLabel={strings.declare}
-      isLoading={form.isSaving}
-      errorMessage={form.errorMessage}
-      onConfirm={form.submit}>
+      confirmLabel={strings.declare}>
       <AmountField
         form={form}
         name="declaredPesewas"
@@ -55,6 +48,6 @@ export function HandoverSheet({undeclaredPesewas, onClose}) {
         />
       )}
       <TextField form={form} name="note" label={strings.note} />
-    </ConfirmSheet>
+    </FormSheet>
   );
 }

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {renderScreen} from '../../../dev/testing/renderScreen';
 import {pressButton} from '../../../dev/testing/screenActions';
 import {createTestSale, recordTestPayment} from '../../../dev/testing/testFirm';
@@ -33,4 +33,14 @@ test('shows a declared handover as waiting to be counted', async () => {
   expect(
     await screen.findByText('500.00 waiting to be counted'),
   ).toBeOnTheScreen();
+});
+
+test('keeps a typed note when closing the sheet is not confirmed', async () => {
+  await openHandoverSheet();
+  fireEvent.changeText(screen.getByLabelText(/^Note/), 'Two torn notes');
+
+  await pressButton('Close');
+  await pressButton('Keep editing');
+
+  expect(screen.getByLabelText(/^Note/)).toHaveDisplayValue('Two torn notes');
 });

@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react-lite';
-import {Button, ConfirmSheet, showToast, TextField} from '../../components';
+import {Button, showToast, TextField} from '../../components';
 import {receiptStrings} from '../../constants/strings/payments';
 import {formatMoney} from '../../domain/money';
 import {reasonSchema} from '../../domain/schemas/correction';
@@ -7,6 +7,7 @@ import {useAppForm} from '../../hooks/useAppForm';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useRecordId} from '../../hooks/useRecordId';
 import {useStores} from '../../hooks/useStores';
+import {FormSheet} from '../shared/FormSheet';
 import {OnlineButton} from '../shared/OnlineButton';
 
 function ReasonSheet({
@@ -27,7 +28,8 @@ function ReasonSheet({
   });
 
   return (
-    <ConfirmSheet
+    <FormSheet
+      form={form}
       isOpen={sheet.isOpen}
       onClose={sheet.close}
       title={strings.title}
@@ -37,17 +39,14 @@ function ReasonSheet({
       )}
       confirmLabel={strings.confirm}
       cancelLabel={strings.cancel}
-      isDestructive={isDestructive}
-      isLoading={form.isSaving}
-      errorMessage={form.errorMessage}
-      onConfirm={form.submit}>
+      isDestructive={isDestructive}>
       <TextField
         form={form}
         name="reason"
         label={receiptStrings.reason}
         onSubmit={form.submit}
       />
-    </ConfirmSheet>
+    </FormSheet>
   );
 }
 

@@ -1,16 +1,12 @@
 import {useWatch} from 'react-hook-form';
-import {
-  ChoiceField,
-  ConfirmSheet,
-  showToast,
-  TextField,
-} from '../../components';
+import {ChoiceField, showToast, TextField} from '../../components';
 import {reviewStrings as strings} from '../../constants/strings/review';
 import {formatMoney} from '../../domain/money';
 import {explainResolution, listResolutions} from '../../domain/reviews';
 import {resolutionSchema} from '../../domain/schemas/office';
 import {useAppForm} from '../../hooks/useAppForm';
 import {useStores} from '../../hooks/useStores';
+import {FormSheet} from '../shared/FormSheet';
 
 function listResolutionOptions(review) {
   return listResolutions(review).map(value => ({
@@ -37,7 +33,8 @@ export function ResolveSheet({review, onClose}) {
   const {amountPesewas, customerName, agentName} = review;
 
   return (
-    <ConfirmSheet
+    <FormSheet
+      form={form}
       isOpen
       title={strings.kinds[review.kind]}
       message={
@@ -46,9 +43,6 @@ export function ResolveSheet({review, onClose}) {
       }
       confirmLabel={strings.confirm}
       isDestructive={resolution === 'void'}
-      isLoading={form.isSaving}
-      errorMessage={form.errorMessage}
-      onConfirm={form.submit}
       onClose={onClose}>
       <ChoiceField
         form={form}
@@ -64,6 +58,6 @@ export function ResolveSheet({review, onClose}) {
         hint={strings.noteHint}
         isMultiline
       />
-    </ConfirmSheet>
+    </FormSheet>
   );
 }

@@ -4,6 +4,14 @@ import {useFormState} from 'react-hook-form';
 import {ConfirmSheet} from '../../components';
 import {commonStrings} from '../../constants/strings/common';
 
+export const DISCARD_QUESTION = {
+  title: commonStrings.discardTitle,
+  message: commonStrings.discardMessage,
+  confirmLabel: commonStrings.discard,
+  cancelLabel: commonStrings.keepEditing,
+  isDestructive: true,
+};
+
 /** Asks before an edited form is left by the header, Android's back button or the iOS swipe. */
 export function DiscardGuard({form}) {
   const navigation = useNavigation();
@@ -25,13 +33,9 @@ export function DiscardGuard({form}) {
 
   return (
     <ConfirmSheet
+      {...DISCARD_QUESTION}
       isOpen={blockedAction !== null}
       onClose={() => setBlockedAction(null)}
-      title={commonStrings.discardTitle}
-      message={commonStrings.discardMessage}
-      confirmLabel={commonStrings.discard}
-      cancelLabel={commonStrings.keepEditing}
-      isDestructive
       onConfirm={discardChanges}
     />
   );
