@@ -1,6 +1,7 @@
-import {groupItems, sortNewestFirst} from './collections';
+import {groupItems, sortItems, sortNewestFirst} from './collections';
 import {addDaysToDate, getBusinessDate} from './dates';
 import {isAgreementOpen, summarizeAgreement} from './ledger';
+import {memoizeByRecord} from './memoize';
 import {sumAmounts} from './money';
 import {getExpectedAmount} from './payments';
 import {getPromiseStatus, sumPaidTowardPromise} from './promises';
@@ -21,6 +22,7 @@ import {getPromiseStatus, sumPaidTowardPromise} from './promises';
  */
 
 const LOOK_AHEAD_DAYS = 7;
+const NO_RECORDS = [];
 
 // A newer promise replaces an older one.
 function findOpenPromise(interactions, payments, today) {
@@ -83,6 +85,9 @@ function createEntries(agreement, customerInteractions, payments, today) {
   return isDueEarlier ? [dueEntry, promiseEntry] : [promiseEntry];
 }
 
+// A payment changes one agreement, so the entries of most others are reused.
+const getEntries = memoizeByRecord(createEntries);
+
 function compareUrgency(first, second) {
   return (
     Boolean(first.outcome) - Boolean(second.outcome) ||
@@ -111,10 +116,10 @@ export function buildCollectList({agreements, interactions, payments, today}) {
   const allEntries = agreements
     .filter(isAgreementOpen)
     .flatMap(agreement =>
-      createEntries(
+      getEntries(
         agreement,
-        interactionsByCustomer.get(agreement.customerId) ?? [],
-        paymentsByCustomer.get(agreement.customerId) ?? [],
+        interactionsByCustomer.get(agreement.customerId) ?? NO_RECORDS,
+        paymentsByCustomer.get(agreement.customerId) ?? NO_RECORDS,
         today,
       ),
     );
@@ -126,11 +131,10 @@ export function buildCollectList({agreements, interactions, payments, today}) {
     new Set(items.map(item => (item.agreement ?? item).customerId)).size;
   return {
     entries: entries.sort(compareUrgency),
-    upcomingEntries: allEntries
-      .filter(entry => entry.date > today && entry.date <= lastDate)
-      .sort(
-        (first, second) => Date.parse(first.date) - Date.parse(second.date),
-      ),
+    upcomingEntries: sortItems(
+      allEntries.filter(entry => entry.date > today && entry.date <= lastDate),
+      entry => entry.date,
+    ),
     duePesewas: sumAmounts(entries),
     customerCount: countCustomers([...entries, ...paidAgreements]),
     paidCustomerCount: countCustomers(paidAgreements),

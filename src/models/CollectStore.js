@@ -5,6 +5,14 @@ import {getBusinessDate} from '../domain/dates';
 /** The user's visits. Home and Collect share one computation of them. */
 export class CollectStore {
   #account;
+  // Cached apart from list, which every payment recomputes.
+  #firmPromises = computed(() => {
+    const {interactions, clock} = this.#account;
+    const {today} = clock;
+    return interactions.recentPromises.filter(
+      promise => promise.promiseDate >= today,
+    );
+  });
 
   constructor(account) {
     this.#account = account;
@@ -18,9 +26,7 @@ export class CollectStore {
     const ownAgreements = agreements.listByCollector(userId);
     const ownCustomerIds = new Set(ownAgreements.map(item => item.customerId));
     const isOwn = interaction => ownCustomerIds.has(interaction.customerId);
-    const promises = interactions.recentPromises.filter(
-      promise => promise.promiseDate >= today && isOwn(promise),
-    );
+    const promises = this.#firmPromises.get().filter(isOwn);
     const historyCustomerIds = this.#listCustomerIdsPaidSince(promises);
     const list = buildCollectList({
       agreements: ownAgreements,
