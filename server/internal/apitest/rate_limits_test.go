@@ -156,3 +156,13 @@ func TestDeleteExpiredRecords_KeepsOnlyCurrentCounters(t *testing.T) {
 	require.NoError(t, instance.SQL.QueryRow(`SELECT count(*) FROM rate_limits`).Scan(&counterCount))
 	assert.Equal(t, 2, counterCount, "one for the account and one for the address")
 }
+
+func TestRateLimit_IgnoresCorrectPasswordOfDeactivatedUser(t *testing.T) {
+	t.Parallel()
+	f := newSaleFixture(t)
+	f.deactivateWorker()
+
+	for range targetAttemptLimit + 1 {
+		attemptLogin(f.NewClient(), f.worker.Email, apitest.Password).RequireError(http.StatusForbidden, "user_deactivated")
+	}
+}

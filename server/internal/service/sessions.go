@@ -66,7 +66,7 @@ func (s *Service) LogIn(ctx context.Context, credentials Credentials) (domain.Se
 		return domain.Session{}, err
 	}
 	limits := s.buildRateLimits("login", login.Identifier(), credentials.ClientAddress)
-	return s.limitFailures(ctx, limits, func() (domain.Session, error) {
+	session, err := s.limitFailures(ctx, limits, func() (domain.Session, error) {
 		user, err := s.store.FindUserByLogin(ctx, login)
 		if err != nil && !domain.HasCode(err, domain.CodeNotFound) {
 			return domain.Session{}, err
@@ -74,11 +74,16 @@ func (s *Service) LogIn(ctx context.Context, credentials Credentials) (domain.Se
 		if !s.passwords.Matches(user.PasswordHash, credentials.Password) {
 			return domain.Session{}, domain.NewError(domain.CodeInvalidCredentials, "Email or password is incorrect")
 		}
-		if err := user.RequireActive(); err != nil {
-			return domain.Session{}, err
-		}
 		return s.createSession(ctx, user)
 	})
+	if err != nil {
+		return domain.Session{}, err
+	}
+	// A correct password is not a guess, so this refusal does not count toward the limits.
+	if err := session.User.RequireActive(); err != nil {
+		return domain.Session{}, err
+	}
+	return session, nil
 }
 
 func (s *Service) createSession(ctx context.Context, user domain.User) (domain.Session, error) {
